@@ -1,0 +1,21 @@
+import type { SqlConnection } from '@/services/types';
+
+import { createDatabase, type Database } from './database';
+import { migrateDatabase } from './migrate';
+
+/** Configures and migrates `connection`. On failure it closes the connection and keeps the file. */
+export async function openDatabase(connection: SqlConnection): Promise<Database> {
+  const db = createDatabase(connection);
+  try {
+    await db.execute(`
+      PRAGMA journal_mode = WAL;
+      PRAGMA foreign_keys = ON;
+      PRAGMA secure_delete = ON;
+    `);
+    await migrateDatabase(db);
+    return db;
+  } catch (error) {
+    await db.close();
+    throw error;
+  }
+}
