@@ -1,0 +1,51 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import Constants from 'expo-constants';
+import * as SplashScreen from 'expo-splash-screen';
+import { Platform } from 'react-native';
+
+import type { Services } from '@/services/types';
+
+import { camera } from './camera';
+import { cryptography } from './cryptography';
+import { databaseDriver } from './database-driver';
+import { DatePickerDialog } from './date-picker-dialog';
+import { DatePickerSheet } from './date-picker-sheet';
+import { deviceLock } from './device-lock';
+import { fileStorage } from './file-storage';
+import { haptics } from './haptics';
+import { imageEncoder } from './image-encoder';
+import { links } from './links';
+import { createNotifier } from './notifier';
+import { pickers } from './pickers';
+import { printer } from './printer';
+import { getRegion } from './region';
+import { sharing } from './sharing';
+import { textRecognizer } from './text-recognizer';
+
+/** Call it once, before the first render. The splash screen then stays until `splashScreen.hide`. */
+export function createNativeServices(): Services {
+  void SplashScreen.preventAutoHideAsync();
+
+  return {
+    database: databaseDriver,
+    files: fileStorage,
+    flags: AsyncStorage,
+    notifier: createNotifier(),
+    textRecognizer,
+    camera,
+    pickers,
+    imageEncoder,
+    sharing,
+    printer,
+    DatePicker: Platform.OS === 'ios' ? DatePickerSheet : DatePickerDialog,
+    deviceLock,
+    crypto: cryptography,
+    haptics,
+    links,
+    clock: { getNow: () => new Date() },
+    logger: { logError: (message, error) => console.error(message, error) },
+    splashScreen: { hide: SplashScreen.hide },
+    region: getRegion(),
+    appVersion: Constants.expoConfig?.version ?? '',
+  };
+}
