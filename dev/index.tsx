@@ -1,0 +1,30 @@
+/** The browser preview's entry point. It gives the app browser implementations of `Services`. */
+import './desktop/desktop.css';
+import './system-ui/system-ui.css';
+
+import { registerRootComponent } from 'expo';
+
+import { AppRoot } from '@/app-root';
+
+import { DesktopPreview } from './desktop/desktop-preview';
+import { browserServices } from './services/browser-services';
+import { startDevice } from './start-device';
+import { SystemOverlay } from './system-ui/system-overlay';
+
+/** The width of the phone frame and the toolbar. */
+const MIN_DESKTOP_WIDTH = 780;
+
+function PhonePreview() {
+  return (
+    <>
+      <AppRoot services={browserServices} />
+      <SystemOverlay />
+    </>
+  );
+}
+
+if (window.innerWidth >= MIN_DESKTOP_WIDTH) {
+  registerRootComponent(DesktopPreview);
+} else {
+  void startDevice().then(() => registerRootComponent(PhonePreview));
+}
