@@ -55,3 +55,21 @@ export async function queryRow<Row>(db: SqlExecutor, sql: string, parameters?: S
   const [row] = await db.query<Row>(sql, parameters);
   return row ?? null;
 }
+
+/** Runs `work` and then undoes its writes, to learn what a change would do before it is confirmed. */
+export function runDryTransaction<Result>(
+  db: Database,
+  work: (tx: SqlExecutor) => Promise<Result>,
+) {
+  return db.runTransaction(async (tx) => {
+    await tx.execute('SAVEPOINT dry_run');
+    const result = await work(tx);
+    await tx.execute('ROLLBACK TO dry_run');
+    return result;
+  });
+}
+
+/** Empties the write-ahead log, which otherwise keeps copies of deleted text. */
+export async function truncateWriteAheadLog(db: Database): Promise<void> {
+  await db.query('PRAGMA wal_checkpoint(TRUNCATE)');
+}

@@ -42,3 +42,9 @@ export function getMonthRange(date: CalendarDate): { from: CalendarDate; to: Cal
   const month = date.slice(0, 7);
   return { from: `${month}-01`, to: `${month}-${dayjs(date).daysInMonth()}` };
 }
+
+/** Sorts the earliest date first. */
+export function compareDates(first: CalendarDate, second: CalendarDate): number {
+  if (first === second) return 0;
+  return first < second ? -1 : 1;
+}

@@ -1,13 +1,29 @@
 import type { Database } from '@/db/database';
 import { toCalendarDate, type CalendarDate } from '@/lib/calendar-date';
+import type { TaskQueue } from '@/lib/task-queue';
 import type { Services } from '@/services/types';
 
 /** The first argument of every operation. `openLogbook` creates one for each launch. */
 export interface OperationContext {
   db: Database;
   services: Services;
+  /** Private to `syncReminders`. */
+  reminderSync: { enqueue: TaskQueue; scheduledPlanJson: string | null };
 }
 
 export function getToday({ services }: OperationContext): CalendarDate {
   return toCalendarDate(services.clock.getNow());
+}
+
+/** Runs work whose failure must not fail the caller, such as clean-up after a commit. */
+export async function runBestEffort(
+  { services }: OperationContext,
+  description: string,
+  work: () => Promise<unknown>,
+): Promise<void> {
+  try {
+    await work();
+  } catch (error) {
+    services.logger.logError(`Failed to ${description}`, error);
+  }
 }

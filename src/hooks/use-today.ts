@@ -1,0 +1,6 @@
+import type { CalendarDate } from '@/lib/calendar-date';
+import { useTodayStore } from '@/stores/today';
+
+export function useToday(): CalendarDate {
+  return useTodayStore((state) => state.today);
+}

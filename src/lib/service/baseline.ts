@@ -1,0 +1,91 @@
+import type { CalendarDate } from '../calendar-date';
+import { roundReading } from '../decimal';
+import { classifyReading, getMeterOffset, type MeterEvent } from '../readings/meter-history';
+import type { ServiceItem } from '../records/service-item';
+import type { ServiceBaseline } from '../service-status';
+import type { Meter } from '../units';
+
+interface DatedReading {
+  date: CalendarDate;
+  lifetimeValue: number;
+}
+
+/** The latest linked entry's date, and for each meter the latest linked entry with a usable reading. */
+export interface LatestCompletion extends Record<Meter, DatedReading | null> {
+  date: CalendarDate | null;
+}
+
+/** Readings are in the terms of the meter in use, so one from a replaced meter can be negative. */
+export interface ResolvedBaseline extends ServiceBaseline {
+  isEstimated: boolean;
+  /** The meters whose typed baseline is in use and was lowered by a correction. */
+  correctedMeters: Meter[];
+}
+
+interface TypedReading {
+  value: number | null;
+  sequence: number;
+}
+
+function isAtOrAfter(reading: DatedReading, otherReading: DatedReading): boolean {
+  if (reading.date !== otherReading.date) return reading.date > otherReading.date;
+  return reading.lifetimeValue >= otherReading.lifetimeValue;
+}
+
+function resolveMeterBaseline(
+  item: ServiceItem,
+  { value, sequence }: TypedReading,
+  completion: DatedReading | null,
+  events: MeterEvent[],
+): { value: number | null; isCorrected: boolean } {
+  const toCurrentMeter = (lifetimeValue: number) =>
+    roundReading(lifetimeValue - getMeterOffset(events));
+  const completedBaseline = {
+    value: completion && toCurrentMeter(completion.lifetimeValue),
+    isCorrected: false,
+  };
+  if (value === null) return completedBaseline;
+
+  const date = item.lastDoneDate;
+  const typed = classifyReading({ source: 'entry', date, value, sequence }, events);
+  const lifetimeValue = typed.correctedLifetimeValue;
+  const isReplaced =
+    completion !== null &&
+    (item.isBaselineEstimated || isAtOrAfter(completion, { date, lifetimeValue }));
+  return isReplaced
+    ? completedBaseline
+    : { value: toCurrentMeter(lifetimeValue), isCorrected: typed.isCorrected };
+}
+
+/** Returns the latest, by date and then reading, of the typed baseline and the linked entries. */
+export function resolveBaseline(
+  item: ServiceItem,
+  completion: LatestCompletion,
+  events: Record<Meter, MeterEvent[]>,
+): ResolvedBaseline {
+  const odometer = resolveMeterBaseline(
+    item,
+    { value: item.lastDoneOdometer, sequence: item.odometerSequence },
+    completion.odometer,
+    events.odometer,
+  );
+  const genHours = resolveMeterBaseline(
+    item,
+    { value: item.lastDoneGenHours, sequence: item.genHoursSequence },
+    completion.genHours,
+    events.genHours,
+  );
+  const correctedMeters: Meter[] = [];
+  if (odometer.isCorrected && item.intervalDistance !== null) correctedMeters.push('odometer');
+  if (genHours.isCorrected && item.intervalGenHours !== null) correctedMeters.push('genHours');
+
+  const completedDate = completion.date ?? item.lastDoneDate;
+  const isDateReplaced = item.isBaselineEstimated || completedDate > item.lastDoneDate;
+  return {
+    lastDoneDate: isDateReplaced ? completedDate : item.lastDoneDate,
+    lastDoneOdometer: odometer.value,
+    lastDoneGenHours: genHours.value,
+    isEstimated: item.isBaselineEstimated && completion.date === null,
+    correctedMeters,
+  };
+}

@@ -1,0 +1,22 @@
+import { formatCount } from '../number-format';
+import type { Trigger } from '../service-status';
+import { formatReading, type DistanceUnit } from '../units';
+
+/** `340 mi left`, `12.6 h over`, `18 days left`, `Due today` */
+export function formatRemaining(trigger: Trigger, unit: DistanceUnit, locale: string): string {
+  if (trigger.remaining === 0) return trigger.kind === 'months' ? 'Due today' : 'Due now';
+  const magnitude = Math.abs(trigger.remaining);
+  const amount =
+    trigger.kind === 'months'
+      ? formatCount(magnitude, locale, 'day')
+      : formatReading(magnitude, trigger.kind, unit, locale);
+  return `${amount} ${trigger.remaining > 0 ? 'left' : 'over'}`;
+}
+
+/** `Every 15,000 mi`, `Every month`, `Every 6 months` */
+export function formatInterval(trigger: Trigger, unit: DistanceUnit, locale: string): string {
+  if (trigger.kind !== 'months') {
+    return `Every ${formatReading(trigger.interval, trigger.kind, unit, locale)}`;
+  }
+  return trigger.interval === 1 ? 'Every month' : `Every ${trigger.interval} months`;
+}

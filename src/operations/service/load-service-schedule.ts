@@ -1,0 +1,34 @@
+import type { SqlExecutor } from '@/db/database';
+import { getCurrentReadings, listMeterEvents } from '@/db/repos/readings';
+import { listServiceItemsWithCompletions } from '@/db/repos/service-items';
+import type { CalendarDate } from '@/lib/calendar-date';
+import type { Coach } from '@/lib/records/coach';
+import { resolveBaseline } from '@/lib/service/baseline';
+import { scheduleItem, type ServiceSchedule } from '@/lib/service/schedule';
+import { compareUrgency } from '@/lib/service-status';
+
+/** Baselines and statuses are derived on every read, so no write can leave them stale. */
+export async function loadServiceSchedule(
+  db: SqlExecutor,
+  coach: Coach,
+  today: CalendarDate,
+): Promise<ServiceSchedule> {
+  const readings = await getCurrentReadings(db, coach.id);
+  const storedItems = await listServiceItemsWithCompletions(db, coach.id);
+  const events = {
+    odometer: await listMeterEvents(db, coach.id, 'odometer'),
+    genHours: await listMeterEvents(db, coach.id, 'genHours'),
+  };
+  const state = {
+    odometer: readings.odometer?.value ?? null,
+    genHours: readings.genHours?.value ?? null,
+    today,
+  };
+  const items = storedItems
+    .flatMap(
+      ({ item, completion }) =>
+        scheduleItem(coach, item, resolveBaseline(item, completion, events), state) ?? [],
+    )
+    .sort((first, second) => compareUrgency(first.leadingTrigger, second.leadingTrigger));
+  return { coach, readings, items };
+}
