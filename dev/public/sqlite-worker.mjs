@@ -1,5 +1,5 @@
 /** Runs SQLite on the origin private file system. dev/services/database.ts is the client. */
-// eslint-disable-next-line import/no-unresolved -- Copied from node_modules when the preview starts.
+
 import initializeSqlite from './vendor/sqlite3.mjs';
 
 const POOL_DIRECTORY = 'sqlite';
@@ -7,6 +7,7 @@ const MAIN_FILE_NAME = '/coachmile.db';
 const HANDLE_TIMEOUT_MS = 10_000;
 
 const connections = new Map();
+let sqlite = null;
 let pool = null;
 
 /** Rejects while another worker holds a file under `directory`. */
@@ -36,17 +37,17 @@ async function waitForFreeHandles() {
 }
 
 async function installPool() {
-  const [sqlite] = await Promise.all([initializeSqlite(), waitForFreeHandles()]);
+  [sqlite] = await Promise.all([initializeSqlite(), waitForFreeHandles()]);
   pool = await sqlite.installOpfsSAHPoolVfs({ directory: POOL_DIRECTORY, initialCapacity: 8 });
   // Removes the snapshots and imported copies that a reload interrupted.
   const staleNames = pool.getFileNames().filter((name) => !name.startsWith(MAIN_FILE_NAME));
   staleNames.forEach((name) => pool.unlink(name));
 }
 
-function openConnection(fileName) {
+/** `closeDb` closes `db`, and its result is the result of the `close` command. */
+function registerConnection(db, closeDb) {
   const connectionId = crypto.randomUUID();
-  const db = new pool.OpfsSAHPoolDb(fileName);
-  connections.set(connectionId, { db, fileName });
+  connections.set(connectionId, { db, closeDb });
   return connectionId;
 }
 
@@ -56,7 +57,12 @@ function getConnection(connectionId) {
   return connection;
 }
 
-const createFileName = () => `/${crypto.randomUUID()}.db`;
+function openPoolFile(fileName) {
+  const db = new pool.OpfsSAHPoolDb(fileName);
+  // The pool has no WAL. These settings reduce a commit's file calls and still survive a reload.
+  db.exec('PRAGMA journal_mode = TRUNCATE; PRAGMA synchronous = OFF');
+  return db;
+}
 
 function extractFile(fileName) {
   const bytes = pool.exportFile(fileName);
@@ -64,13 +70,31 @@ function extractFile(fileName) {
   return bytes;
 }
 
+const createFileName = () => `/${crypto.randomUUID()}.db`;
+
 const commands = {
   erase: () => pool.wipeFiles(),
-  openMain: () => openConnection(MAIN_FILE_NAME),
+  openMain() {
+    const db = openPoolFile(MAIN_FILE_NAME);
+    return registerConnection(db, () => void db.close());
+  },
+  /** Opens an empty database in memory, which replaces the main database when it closes. */
+  openDraft() {
+    const db = new sqlite.oo1.DB(':memory:');
+    return registerConnection(db, () => {
+      pool.importDb(MAIN_FILE_NAME, sqlite.capi.sqlite3_js_db_export(db));
+      db.close();
+    });
+  },
+  /** Opens a copy of `bytes`. Closing it returns the final bytes. */
   openCopy({ bytes }) {
     const fileName = createFileName();
     if (bytes.length > 0) pool.importDb(fileName, bytes);
-    return openConnection(fileName);
+    const db = new pool.OpfsSAHPoolDb(fileName);
+    return registerConnection(db, () => {
+      db.close();
+      return extractFile(fileName);
+    });
   },
   execute({ connectionId, sql }) {
     getConnection(connectionId).db.exec(sql);
@@ -82,12 +106,10 @@ const commands = {
     getConnection(connectionId).db.exec({ sql: 'VACUUM INTO ?', bind: [fileName] });
     return extractFile(fileName);
   },
-  /** Returns the final bytes of a copy, and null for the main database. */
   close({ connectionId }) {
-    const { db, fileName } = getConnection(connectionId);
-    db.close();
+    const { closeDb } = getConnection(connectionId);
     connections.delete(connectionId);
-    return fileName === MAIN_FILE_NAME ? null : extractFile(fileName);
+    return closeDb();
   },
 };
 

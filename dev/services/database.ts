@@ -47,8 +47,9 @@ function sendCommand<Result>(command: string, payload: object = {}): Promise<Res
 
 /** Rejects, or waits until the fault is cleared, when `DeviceState.databaseFault` matches `sql`. */
 async function applyInjectedFault(sql: string) {
-  const fault = deviceStore.getState().databaseFault;
-  if (!fault || sql === 'ROLLBACK' || !new RegExp(fault.sqlPattern, 'is').test(sql)) return;
+  const { databaseFault: fault, launchTask } = deviceStore.getState();
+  if (!fault || launchTask) return;
+  if (sql === 'ROLLBACK' || !new RegExp(fault.sqlPattern, 'is').test(sql)) return;
   if (fault.mode === 'fail') throw new Error(`${INJECTED_FAULT_MESSAGE}: sql=${sql}`);
   while (deviceStore.getState().databaseFault?.mode === 'hang') {
     await new Promise((resolve) => setTimeout(resolve, 50));
@@ -79,6 +80,11 @@ function createConnection(connectionId: string, sourcePath?: StoragePath): SqlCo
 
 export function eraseDatabase(): Promise<void> {
   return sendCommand('erase');
+}
+
+/** Opens an empty database in memory for bulk writes. Closing it replaces the main database. */
+export async function openDraftDatabase(): Promise<SqlConnection> {
+  return createConnection(await sendCommand('openDraft'));
 }
 
 export const database: DatabaseDriver = {
