@@ -1,0 +1,39 @@
+import type { ReactNode, Ref } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from '@/components/ui/text';
+
+export interface FieldFrameProps {
+  ref?: Ref<View>;
+  /** The visible label. The control inside carries the accessible name. */
+  label?: string;
+  hint?: string;
+  /** Replaces `hint`. */
+  error?: string;
+  children: ReactNode;
+}
+
+export function FieldFrame({ ref, label, hint, error, children }: FieldFrameProps) {
+  return (
+    <View ref={ref} collapsable={false} style={styles.frame}>
+      {label !== undefined && (
+        <Text variant="label" color="textSecondary">
+          {label}
+        </Text>
+      )}
+      {children}
+      {error ? (
+        <Text role="alert" aria-live="polite" variant="label" color="overdue">
+          {error}
+        </Text>
+      ) : null}
+      {hint && !error ? (
+        <Text variant="caption" color="textSecondary">
+          {hint}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ frame: { gap: 6 } });

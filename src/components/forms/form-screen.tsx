@@ -1,0 +1,146 @@
+import { useRef, type ReactNode } from 'react';
+import type { FieldValues, UseFormReturn } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+
+import { goBack } from '@/components/nav/go-back';
+import { Banner } from '@/components/ui/banner';
+import { Button } from '@/components/ui/button';
+import { Screen } from '@/components/ui/screen';
+import { spacing } from '@/constants/theme';
+import { useConfirm } from '@/context/confirm';
+import { useFormSubmit } from '@/hooks/use-form-submit';
+
+import { DiscardGuard } from './discard-guard';
+import { FormKeyboardToolbar, KEYBOARD_TOOLBAR_HEIGHT } from './form-keyboard-toolbar';
+import { RevealFieldContext } from './use-field';
+
+interface DeleteAction {
+  label: string;
+  confirmTitle: string;
+  confirmMessage?: string;
+  onDelete: () => Promise<unknown>;
+  /** Leaves the screen. The default goes back. */
+  onDeleted?: () => void;
+}
+
+interface FormScreenProps<Values extends FieldValues, Output, Result> {
+  title: string;
+  subtitle?: string;
+  headerAction?: ReactNode;
+  form: UseFormReturn<Values, unknown, Output>;
+  saveLabel?: string;
+  /** A rejection shows its message and keeps the contents. A result of `false` stays silently. */
+  onSave: (output: Output) => Promise<Result>;
+  /** Leaves the screen. The default goes back. */
+  onSaved?: (result: Exclude<Result, false>) => void;
+  /** A second way to save, which stays on the screen. */
+  secondaryAction?: { label: string; onSave: (output: Output) => Promise<unknown> };
+  deleteAction?: DeleteAction;
+  /** Unsaved changes that are not form values, such as attachments. */
+  hasExternalChanges?: boolean;
+  children: ReactNode;
+}
+
+export function FormScreen<Values extends FieldValues, Output, Result>({
+  form,
+  saveLabel = 'Save',
+  onSave,
+  onSaved = goBack,
+  secondaryAction,
+  deleteAction,
+  hasExternalChanges = false,
+  children,
+  ...headerProps
+}: FormScreenProps<Values, Output, Result>) {
+  const confirm = useConfirm();
+  const { submit, runAction, isSubmitting, errorMessage } = useFormSubmit(form);
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const contentRef = useRef<View>(null);
+  const isFinishedRef = useRef(false);
+
+  function scrollTo(y: number) {
+    scrollRef.current?.scrollTo({ y: Math.max(y, 0) });
+  }
+
+  function revealField(view: View) {
+    if (contentRef.current)
+      view.measureLayout(contentRef.current, (_x, y) => scrollTo(y - spacing.xl));
+  }
+
+  function saveAndLeave() {
+    if (isFinishedRef.current) return;
+    submit(onSave, (result) => {
+      isFinishedRef.current = true;
+      onSaved(result);
+    });
+  }
+
+  async function confirmAndDelete({
+    confirmTitle,
+    confirmMessage,
+    onDelete,
+    onDeleted = goBack,
+  }: DeleteAction) {
+    const isConfirmed = await confirm({
+      title: confirmTitle,
+      message: confirmMessage,
+      confirmLabel: 'Delete',
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    runAction(async () => {
+      await onDelete();
+      isFinishedRef.current = true;
+      onDeleted();
+    }, "This couldn't be deleted. Try again.");
+  }
+
+  const footer = (
+    <>
+      {errorMessage !== null && <Banner tone="overdue" message={errorMessage} />}
+      <Button label={saveLabel} isLoading={isSubmitting} onPress={saveAndLeave} />
+    </>
+  );
+
+  return (
+    <View style={styles.container}>
+      <Screen
+        {...headerProps}
+        leading="close"
+        footer={footer}
+        keyboardToolbarHeight={KEYBOARD_TOOLBAR_HEIGHT}
+        scrollRef={scrollRef}
+      >
+        <View ref={contentRef} collapsable={false} style={styles.content}>
+          <RevealFieldContext value={revealField}>{children}</RevealFieldContext>
+          {secondaryAction && (
+            <Button
+              label={secondaryAction.label}
+              variant="tinted"
+              onPress={() => submit(secondaryAction.onSave, () => scrollTo(0))}
+            />
+          )}
+          {deleteAction && (
+            <Button
+              label={deleteAction.label}
+              icon="trash-outline"
+              variant="tinted"
+              tone="overdue"
+              onPress={() => void confirmAndDelete(deleteAction)}
+            />
+          )}
+        </View>
+      </Screen>
+      <FormKeyboardToolbar />
+      <DiscardGuard
+        control={form.control}
+        hasExternalChanges={hasExternalChanges}
+        isSubmitting={isSubmitting}
+        isFinishedRef={isFinishedRef}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ container: { flex: 1 }, content: { gap: spacing.md } });

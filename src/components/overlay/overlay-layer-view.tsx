@@ -1,0 +1,100 @@
+import { useContext, useEffect } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { timings } from '@/constants/motion';
+import { sizes, spacing } from '@/constants/theme';
+import { OverlayDispatchContext, type OverlayLayer } from '@/context/overlay';
+import { useAndroidBack } from '@/hooks/use-android-back';
+import { useTheme } from '@/hooks/use-theme';
+
+interface OverlayLayerViewProps {
+  layer: OverlayLayer;
+  isTopLayer: boolean;
+}
+
+/** Animates one layer in and out above its scrim, and removes it after it has closed. */
+export function OverlayLayerView({ layer, isTopLayer }: OverlayLayerViewProps) {
+  const { id, label, placement, content, onDismiss, isOpen } = layer;
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const dispatch = useContext(OverlayDispatchContext);
+  const progress = useSharedValue(0);
+  const isSheet = placement === 'bottom';
+
+  useAndroidBack(isTopLayer, () => onDismiss?.());
+
+  useEffect(() => {
+    progress.set(isOpen ? withTiming(1, timings.enter) : withTiming(0, timings.exit));
+  }, [isOpen, progress]);
+
+  useEffect(() => {
+    if (isOpen) return;
+    const timeoutId = setTimeout(() => dispatch({ type: 'remove', id }), timings.exit.duration);
+    return () => clearTimeout(timeoutId);
+  }, [dispatch, id, isOpen]);
+
+  const scrimStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
+  const panelStyle = useAnimatedStyle(() =>
+    isSheet
+      ? { transform: [{ translateY: `${(1 - progress.get()) * 100}%` as const }] }
+      : { opacity: progress.get(), transform: [{ scale: 0.94 + 0.06 * progress.get() }] },
+  );
+
+  return (
+    <View
+      collapsable={false}
+      aria-hidden={!isTopLayer}
+      style={[StyleSheet.absoluteFill, !isOpen && styles.inert]}
+    >
+      <Animated.View
+        style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }, scrimStyle]}
+      />
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        style={styles.fill}
+      >
+        <View
+          style={[
+            styles.fill,
+            isSheet ? styles.bottom : styles.center,
+            { paddingTop: insets.top + spacing.md },
+          ]}
+        >
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            onPress={() => onDismiss?.()}
+            style={StyleSheet.absoluteFill}
+          />
+          <Animated.View
+            role="dialog"
+            aria-label={label}
+            aria-modal={isTopLayer}
+            onAccessibilityEscape={onDismiss}
+            style={[isSheet ? styles.sheet : styles.dialog, panelStyle]}
+          >
+            {content}
+          </Animated.View>
+        </View>
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  inert: { pointerEvents: 'none' },
+  bottom: { alignItems: 'center', justifyContent: 'flex-end' },
+  center: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xl,
+    paddingBottom: spacing.xxl + spacing.md,
+  },
+  sheet: { flexShrink: 1, width: '100%', maxWidth: sizes.maxContentWidth },
+  dialog: { flexShrink: 1, width: '100%', maxWidth: 380 },
+});

@@ -1,0 +1,59 @@
+import { useRef, type ReactNode } from 'react';
+import { StyleSheet, View, type AccessibilityProps } from 'react-native';
+import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+
+import { useTheme } from '@/hooks/use-theme';
+
+import { Icon } from './icon';
+import { Text } from './text';
+
+const ACTION_WIDTH = 88;
+
+/** Returns the props that offer "Delete" to screen readers. They belong on the row's focusable view. */
+export function getDeleteActionProps(onDelete: () => void): AccessibilityProps {
+  return {
+    accessibilityActions: [{ name: 'delete', label: 'Delete' }],
+    onAccessibilityAction: (event) => {
+      if (event.nativeEvent.actionName === 'delete') onDelete();
+    },
+  };
+}
+
+interface SwipeableRowProps {
+  onDelete: () => void;
+  children: ReactNode;
+}
+
+/** Calls `onDelete` after a left swipe. The row never stays open, so a list can recycle it. */
+export function SwipeableRow({ onDelete, children }: SwipeableRowProps) {
+  const { colors } = useTheme();
+  const swipeableRef = useRef<SwipeableMethods>(null);
+
+  function handleSwipe() {
+    swipeableRef.current?.close();
+    onDelete();
+  }
+
+  return (
+    <Swipeable
+      ref={swipeableRef}
+      overshootRight={false}
+      rightThreshold={ACTION_WIDTH * 0.75}
+      onSwipeableWillOpen={handleSwipe}
+      renderRightActions={() => (
+        <View aria-hidden style={[styles.action, { backgroundColor: colors.overdue }]}>
+          <Icon name="trash" color="onPrimary" />
+          <Text variant="tab" color="onPrimary">
+            Delete
+          </Text>
+        </View>
+      )}
+    >
+      {children}
+    </Swipeable>
+  );
+}
+
+const styles = StyleSheet.create({
+  action: { width: ACTION_WIDTH, alignItems: 'center', justifyContent: 'center', gap: 2 },
+});
