@@ -9,7 +9,7 @@ import { AppRoot } from '@/app-root';
 import { DesktopPreview } from './desktop/desktop-preview';
 import { browserServices } from './services/browser-services';
 import { startDevice } from './start-device';
-import { SystemOverlay } from './system-ui/system-overlay';
+import { SystemPrompt } from './system-ui/system-prompt';
 
 /** The width of the phone frame and the toolbar. */
 const MIN_DESKTOP_WIDTH = 780;
@@ -18,7 +18,7 @@ function PhonePreview() {
   return (
     <>
       <AppRoot services={browserServices} />
-      <SystemOverlay />
+      <SystemPrompt />
     </>
   );
 }

@@ -40,6 +40,8 @@ function exposeTestApi() {
 export async function startDevice() {
   await loadFileIndex();
   await runLaunchTask();
+  const hasSystemBars = deviceStore.getState().hasSystemBars || window.frameElement !== null;
+  document.body.classList.toggle('has-system-bars', hasSystemBars);
   emulateFontScale();
   emulateForegroundOnPermissionChange();
   startNotificationDelivery();

@@ -13,6 +13,10 @@
 
 .phone-frame {
   flex: none;
+  /* Shrinks to fit a short window, while the app keeps its 390 × 844 layout. */
+  transform: scale(min(1, (100vh - 32px) / 864px));
+  transform-origin: top;
+  margin-bottom: min(0px, 100vh - 32px - 864px);
   padding: 10px;
   border-radius: 54px;
   background: #0c0f12;
@@ -35,7 +39,7 @@
   gap: 10px;
   align-content: start;
   width: 290px;
-  height: 864px;
+  height: min(864px, 100vh - 32px);
   overflow: auto;
 }
 

@@ -33,7 +33,7 @@ export function Toolbar({ isDark, onDarkChange, onRelaunch }: ToolbarProps) {
             Reset
           </button>
         </div>
-        <p>Both erase what the preview holds now.</p>
+        <p>Both erase the current data.</p>
       </section>
       <section>
         <h2>Display</h2>

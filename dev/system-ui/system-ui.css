@@ -37,13 +37,14 @@ textarea[dir] {
 }
 
 /* react-native-safe-area-context measures the padding of this element. */
-body:has(.system-bars) > div[style*='safe-area-inset-top'] {
+body.has-system-bars > div[style*='safe-area-inset-top'] {
   padding: 47px 0 34px !important;
   transition: none !important;
 }
 
 /* The mask is the shape of the bars, and the filter picks black or white against the app. */
-.system-bars {
+body.has-system-bars::after {
+  content: '';
   position: fixed;
   inset: 0;
   z-index: 100000;
