@@ -5,6 +5,8 @@ import path from 'node:path';
 
 import type { AndroidManifest, InfoPlist } from 'expo/config-plugins';
 
+import { darkTheme, lightTheme } from '@/constants/theme';
+
 import { createTestServices } from './test-services';
 import withOfflineReleaseManifest from '../plugins/with-offline-release-manifest';
 
@@ -54,6 +56,14 @@ describe('Android', () => {
 
   it('disables cloud backup', () => {
     expect(manifest.application?.[0]?.$['android:allowBackup']).toBe('false');
+  });
+
+  it.each([
+    ['colors', lightTheme.colors.primary],
+    ['colorsNight', darkTheme.colors.primary],
+  ])("uses the theme's primary colour as the accent in %s", (modName, expectedColor) => {
+    const { color } = config._internal.modResults.android[modName].resources;
+    expect(color).toContainEqual({ $: { name: 'colorAccent' }, _: expectedColor });
   });
 
   it('registers the release manifest plugin', () => {
