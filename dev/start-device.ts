@@ -1,7 +1,11 @@
+import { openLogbook } from '@/operations/open-logbook';
+
 import { emulateForegroundOnPermissionChange } from './device/app-state';
 import { deviceStore } from './device/device-store';
 import { emulateFontScale } from './device/font-scale';
-import { eraseDatabase } from './services/database';
+import { loadSampleData } from './sample-data';
+import { browserServices } from './services/browser-services';
+import { database, eraseDatabase, openDraftDatabase } from './services/database';
 import { drawDocumentPhoto } from './services/document-photo';
 import { eraseFiles, loadFileIndex } from './services/files';
 import { eraseFlags } from './services/flags';
@@ -14,11 +18,23 @@ async function eraseStorage() {
   deviceStore.setState({ scheduledNotifications: [], deliveredNotifications: [], openedUrls: [] });
 }
 
+async function installSampleData() {
+  const context = await openLogbook({
+    ...browserServices,
+    database: { ...database, openMain: openDraftDatabase },
+  });
+  await loadSampleData(context);
+  await context.db.close();
+}
+
 async function runLaunchTask() {
   const { launchTask } = deviceStore.getState();
   if (!launchTask) return;
   try {
     await eraseStorage();
+    if (launchTask === 'loadSampleData') await installSampleData();
+  } catch (error) {
+    console.error(`Launch task launchTask=${launchTask} failed`, error);
   } finally {
     deviceStore.setState({ launchTask: null });
   }
