@@ -10,7 +10,13 @@ const ES_MODULE_PACKAGES = [
 
 const sharedConfig = {
   roots: ['<rootDir>/src', '<rootDir>/test'],
-  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1', '^@test/(.*)$': '<rootDir>/test/$1' },
+  moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/src/$1',
+    '^@test/(.*)$': '<rootDir>/test/$1',
+    // Metro reads this entry's source. Babel cannot mark the worklets of its CommonJS build.
+    '^react-native-gesture-handler/ReanimatedSwipeable$':
+      'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+  },
   transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
     pattern.replace('(?!(', `(?!(${ES_MODULE_PACKAGES.join('|')}|`),
   ),

@@ -1,5 +1,6 @@
 import type { ErrorBoundaryProps } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
@@ -9,11 +10,14 @@ import { RootStack } from '@/components/shell/root-stack';
 import { ConfirmProvider } from '@/context/confirm';
 import { LogbookProvider } from '@/context/logbook';
 import { OverlayProvider } from '@/context/overlay';
+import { useServices } from '@/context/services';
 import { ToastProvider } from '@/context/toast';
 import { useAppFonts } from '@/hooks/use-app-fonts';
 import { useTheme } from '@/hooks/use-theme';
 
 export function ErrorBoundary({ error, retry }: ErrorBoundaryProps) {
+  const { logger } = useServices();
+  useEffect(() => logger.logError('A route failed to render', error), [error, logger]);
   return <FailureScreen title="Something went wrong" error={error} onRetry={() => void retry()} />;
 }
 

@@ -8,7 +8,7 @@ export interface OverlayLayer {
   id: string;
   /** The accessible name of the dialog. */
   label: string;
-  placement: 'bottom' | 'center';
+  placement: 'bottom' | 'center' | 'fullscreen';
   content: ReactNode;
   /** Called by the scrim and Android Back. Without it, neither dismisses the layer. */
   onDismiss?: () => void;

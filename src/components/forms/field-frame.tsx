@@ -10,10 +10,12 @@ export interface FieldFrameProps {
   hint?: string;
   /** Replaces `hint`. */
   error?: string;
+  /** Rendered under the error or hint. */
+  footer?: ReactNode;
   children: ReactNode;
 }
 
-export function FieldFrame({ ref, label, hint, error, children }: FieldFrameProps) {
+export function FieldFrame({ ref, label, hint, error, footer, children }: FieldFrameProps) {
   return (
     <View ref={ref} collapsable={false} style={styles.frame}>
       {label !== undefined && (
@@ -32,6 +34,7 @@ export function FieldFrame({ ref, label, hint, error, children }: FieldFrameProp
           {hint}
         </Text>
       ) : null}
+      {footer}
     </View>
   );
 }

@@ -19,6 +19,7 @@ interface DeleteAction {
   label: string;
   confirmTitle: string;
   confirmMessage?: string;
+  /** A result of `false` stays on the screen. */
   onDelete: () => Promise<unknown>;
   /** Leaves the screen. The default goes back. */
   onDeleted?: () => void;
@@ -90,7 +91,7 @@ export function FormScreen<Values extends FieldValues, Output, Result>({
     });
     if (!isConfirmed) return;
     runAction(async () => {
-      await onDelete();
+      if ((await onDelete()) === false) return;
       isFinishedRef.current = true;
       onDeleted();
     }, "This couldn't be deleted. Try again.");

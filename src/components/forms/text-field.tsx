@@ -71,8 +71,16 @@ export function TextField<Values extends FieldValues, Output>({
     onValueChange?.(nextText);
   }
 
+  const suggestionChips = matchingSuggestions.length > 0 && (
+    <ChipRow>
+      {matchingSuggestions.map((suggestion) => (
+        <Chip key={suggestion} label={suggestion} onPress={() => changeText(suggestion)} />
+      ))}
+    </ChipRow>
+  );
+
   return (
-    <FieldFrame ref={frameRef} label={label} hint={hint} error={error}>
+    <FieldFrame ref={frameRef} label={label} hint={hint} error={error} footer={suggestionChips}>
       <InputBox isFocused={isFocused} isInvalid={error !== undefined}>
         {prefix ? (
           <Text color="textSecondary" style={styles.prefix}>
@@ -112,13 +120,6 @@ export function TextField<Values extends FieldValues, Output>({
           />
         )}
       </InputBox>
-      {matchingSuggestions.length > 0 && (
-        <ChipRow>
-          {matchingSuggestions.map((suggestion) => (
-            <Chip key={suggestion} label={suggestion} onPress={() => changeText(suggestion)} />
-          ))}
-        </ChipRow>
-      )}
     </FieldFrame>
   );
 }

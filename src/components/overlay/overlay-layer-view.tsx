@@ -22,7 +22,6 @@ export function OverlayLayerView({ layer, isTopLayer }: OverlayLayerViewProps) {
   const insets = useSafeAreaInsets();
   const dispatch = useContext(OverlayDispatchContext);
   const progress = useSharedValue(0);
-  const isSheet = placement === 'bottom';
 
   useAndroidBack(isTopLayer, () => onDismiss?.());
 
@@ -38,9 +37,21 @@ export function OverlayLayerView({ layer, isTopLayer }: OverlayLayerViewProps) {
 
   const scrimStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
   const panelStyle = useAnimatedStyle(() =>
-    isSheet
+    placement === 'bottom'
       ? { transform: [{ translateY: `${(1 - progress.get()) * 100}%` as const }] }
       : { opacity: progress.get(), transform: [{ scale: 0.94 + 0.06 * progress.get() }] },
+  );
+
+  const panel = (
+    <Animated.View
+      role="dialog"
+      aria-label={label}
+      aria-modal={isTopLayer}
+      onAccessibilityEscape={onDismiss}
+      style={[panelStyles[placement], panelStyle]}
+    >
+      {content}
+    </Animated.View>
   );
 
   return (
@@ -52,35 +63,25 @@ export function OverlayLayerView({ layer, isTopLayer }: OverlayLayerViewProps) {
       <Animated.View
         style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }, scrimStyle]}
       />
-      <KeyboardAvoidingView
-        behavior="padding"
-        keyboardVerticalOffset={-insets.bottom}
-        style={styles.fill}
-      >
-        <View
-          style={[
-            styles.fill,
-            isSheet ? styles.bottom : styles.center,
-            { paddingTop: insets.top + spacing.md },
-          ]}
+      {placement === 'fullscreen' ? (
+        panel
+      ) : (
+        <KeyboardAvoidingView
+          behavior="padding"
+          keyboardVerticalOffset={-insets.bottom}
+          style={styles.fill}
         >
-          <Pressable
-            aria-hidden
-            tabIndex={-1}
-            onPress={() => onDismiss?.()}
-            style={StyleSheet.absoluteFill}
-          />
-          <Animated.View
-            role="dialog"
-            aria-label={label}
-            aria-modal={isTopLayer}
-            onAccessibilityEscape={onDismiss}
-            style={[isSheet ? styles.sheet : styles.dialog, panelStyle]}
-          >
-            {content}
-          </Animated.View>
-        </View>
-      </KeyboardAvoidingView>
+          <View style={[styles.fill, styles[placement], { paddingTop: insets.top + spacing.md }]}>
+            <Pressable
+              aria-hidden
+              tabIndex={-1}
+              onPress={() => onDismiss?.()}
+              style={StyleSheet.absoluteFill}
+            />
+            {panel}
+          </View>
+        </KeyboardAvoidingView>
+      )}
     </View>
   );
 }
@@ -95,6 +96,10 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xl,
     paddingBottom: spacing.xxl + spacing.md,
   },
-  sheet: { flexShrink: 1, width: '100%', maxWidth: sizes.maxContentWidth },
-  dialog: { flexShrink: 1, width: '100%', maxWidth: 380 },
+});
+
+const panelStyles = StyleSheet.create({
+  fullscreen: { flex: 1 },
+  bottom: { flexShrink: 1, width: '100%', maxWidth: sizes.maxContentWidth },
+  center: { flexShrink: 1, width: '100%', maxWidth: 380 },
 });

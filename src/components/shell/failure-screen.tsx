@@ -17,12 +17,9 @@ interface FailureScreenProps {
 export function FailureScreen({ title, error, onRetry }: FailureScreenProps) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const { logger, splashScreen } = useServices();
+  const { splashScreen } = useServices();
 
-  useEffect(() => {
-    logger.logError(`FailureScreen title="${title}"`, error);
-    splashScreen.hide();
-  }, [error, logger, splashScreen, title]);
+  useEffect(() => splashScreen.hide(), [splashScreen]);
 
   return (
     <ScrollView

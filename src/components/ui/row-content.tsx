@@ -72,5 +72,5 @@ const styles = StyleSheet.create({
   columns: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
   topAligned: { alignItems: 'flex-start' },
   titles: { flexGrow: 1, flexShrink: 1 },
-  values: { maxWidth: '100%', alignItems: 'flex-end' },
+  values: { maxWidth: '100%', marginLeft: 'auto', alignItems: 'flex-end' },
 });

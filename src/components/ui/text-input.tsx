@@ -5,7 +5,7 @@ import {
   type TextInputProps as NativeTextInputProps,
 } from 'react-native';
 
-import { sizes, typography } from '@/constants/theme';
+import { sizes, spacing, typography } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
 
 interface TextInputProps extends NativeTextInputProps {
@@ -35,7 +35,8 @@ const styles = StyleSheet.create({
     flex: 1,
     minWidth: 0,
     minHeight: sizes.touchTarget,
-    padding: 0,
+    paddingHorizontal: 0,
+    paddingVertical: spacing.xs,
     fontFamily: typography.body.fontFamily,
     fontSize: typography.body.fontSize,
     outlineStyle: 'solid',

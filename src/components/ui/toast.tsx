@@ -51,7 +51,7 @@ export function Toast({ content, onHide }: ToastProps) {
       style={[
         styles.container,
         action ? styles.interactive : styles.inert,
-        { top: insets.top + spacing.sm },
+        { top: insets.top + spacing.xs },
       ]}
     >
       <Animated.View
@@ -64,8 +64,8 @@ export function Toast({ content, onHide }: ToastProps) {
           entranceStyle,
         ]}
       >
-        {isError && <Icon name="alert-circle" color="onInverse" />}
-        <Text variant="label" color="onInverse" style={styles.message}>
+        <Icon name={isError ? 'alert-circle' : 'information-circle'} color="onInverse" />
+        <Text variant="body" color="onInverse" style={styles.message}>
           {message}
         </Text>
         {action && (
@@ -99,10 +99,10 @@ const styles = StyleSheet.create({
   toast: {
     width: '100%',
     maxWidth: 480,
-    minHeight: sizes.button,
+    minHeight: 60,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm,
+    gap: spacing.md,
     paddingHorizontal: spacing.lg,
     borderRadius: radius.card,
   },
