@@ -1,4 +1,5 @@
 import { LOGBOOK_SCHEMA } from './logbook';
 import { PERSONAL_SCHEMA } from './personal';
+import { SEARCH_SCHEMA } from './search';
 
-export const INITIAL_SCHEMA = [LOGBOOK_SCHEMA, PERSONAL_SCHEMA].join('');
+export const INITIAL_SCHEMA = [LOGBOOK_SCHEMA, PERSONAL_SCHEMA, SEARCH_SCHEMA].join('');

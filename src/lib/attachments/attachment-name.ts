@@ -1,0 +1,17 @@
+import { MAX_NAME_LENGTH } from '@/constants/limits';
+
+import { getFileExtension } from './file-type';
+
+const KNOWN_EXTENSION_PATTERN = /\.(pdf|jpe?g|png|gif|webp|hei[cf]|avif|tiff?|dng|bmp)$/i;
+
+/** Leaves room for a dot and a three-letter extension. */
+export const MAX_BASE_NAME_LENGTH = MAX_NAME_LENGTH - 4;
+
+export function getBaseName(fileName: string): string {
+  return fileName.trim().replace(KNOWN_EXTENSION_PATTERN, '');
+}
+
+/** Returns `name` with the extension of the stored format: `IMG_0042.HEIC` becomes `IMG_0042.jpg`. */
+export function toAttachmentName(name: string, mime: string): string {
+  return `${getBaseName(name).slice(0, MAX_BASE_NAME_LENGTH)}.${getFileExtension(mime)}`;
+}
