@@ -1,0 +1,25 @@
+import { Sheet } from '@/components/ui/sheet';
+import type { DateRange } from '@/lib/calendar-date';
+import { formatDateRange } from '@/lib/date-range';
+
+import { DateRangePicker } from './date-range-picker';
+
+interface DateRangeSheetProps {
+  isOpen: boolean;
+  range: DateRange;
+  /** Called after `onClose`. */
+  onSelect: (range: DateRange) => void;
+  onClose: () => void;
+}
+
+export function DateRangeSheet({ isOpen, range, onSelect, onClose }: DateRangeSheetProps) {
+  function selectRange(selectedRange: DateRange) {
+    onClose();
+    onSelect(selectedRange);
+  }
+  return (
+    <Sheet isOpen={isOpen} title="Date range" subtitle={formatDateRange(range)} onClose={onClose}>
+      <DateRangePicker range={range} onSelect={selectRange} />
+    </Sheet>
+  );
+}
