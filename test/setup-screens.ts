@@ -1,8 +1,9 @@
 /** Replaces the native side of third-party libraries, each with its own published mock if it has one. */
 import 'react-native-gesture-handler/jestSetup';
 
-import { configure } from '@testing-library/react-native';
 import { format } from 'node:util';
+
+import { configure } from '@testing-library/react-native';
 
 jest.mock('react-native-worklets', () =>
   jest.requireActual('react-native-worklets/lib/module/mock'),

@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
-import { AccessibilityInfo } from 'react-native';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
+import { AccessibilityInfo } from 'react-native';
 
 import { useErrorMessage } from './use-error-message';
 

@@ -1,7 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { StyleSheet, type TextInputProps } from 'react-native';
-import { KeyboardController } from 'react-native-keyboard-controller';
 
 import { Chip } from '@/components/ui/chip';
 import { ChipRow } from '@/components/ui/chip-row';
@@ -14,6 +13,7 @@ import { filterSuggestions } from '@/lib/suggestion-filter';
 import { FieldFrame } from './field-frame';
 import type { FieldProps } from './field-props';
 import { InputBox } from './input-box';
+import { getReturnKeyProps } from './return-key';
 import { useField } from './use-field';
 
 export interface TextFieldProps<Values extends FieldValues, Output>
@@ -34,15 +34,6 @@ export interface TextFieldProps<Values extends FieldValues, Output>
   onValueChange?: (text: string) => void;
 }
 
-const RETURN_KEY_PROPS = {
-  next: {
-    enterKeyHint: 'next',
-    submitBehavior: 'submit',
-    onSubmitEditing: () => KeyboardController.setFocusTo('next'),
-  },
-  done: { enterKeyHint: 'done' },
-} satisfies Record<string, TextInputProps>;
-
 const SECURE_PROPS = { autoCapitalize: 'none', autoCorrect: false } satisfies TextInputProps;
 
 export function TextField<Values extends FieldValues, Output>({
@@ -52,7 +43,7 @@ export function TextField<Values extends FieldValues, Output>({
   hint,
   isMultiline,
   isSecure,
-  isLast,
+  isLast = false,
   suggestions = [],
   prefix,
   trailing,
@@ -94,7 +85,7 @@ export function TextField<Values extends FieldValues, Output>({
           multiline={isMultiline}
           secureTextEntry={isSecure && !isRevealed}
           {...(isSecure && SECURE_PROPS)}
-          {...(!isMultiline && RETURN_KEY_PROPS[isLast ? 'done' : 'next'])}
+          {...(!isMultiline && getReturnKeyProps(inputProps, isLast))}
           {...inputProps}
           value={text}
           onChangeText={changeText}

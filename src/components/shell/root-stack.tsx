@@ -1,6 +1,7 @@
 import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import { useEffect } from 'react';
 
+import { TextRecognitionDriver } from '@/components/attachments/text-recognition-driver';
 import { useServices } from '@/context/services';
 import { useTheme } from '@/hooks/use-theme';
 
@@ -18,6 +19,7 @@ export function RootStack() {
     >
       {/* No route uses a native modal presentation, which would cover sheets, dialogs and toasts. */}
       <Stack screenOptions={{ headerShown: false }} />
+      <TextRecognitionDriver />
     </ThemeProvider>
   );
 }

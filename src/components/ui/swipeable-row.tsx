@@ -37,6 +37,8 @@ export function SwipeableRow({ onDelete, children }: SwipeableRowProps) {
   return (
     <Swipeable
       ref={swipeableRef}
+      // A right swipe is left to the navigator's back gesture.
+      dragOffsetFromLeftEdge={Number.MAX_SAFE_INTEGER}
       overshootRight={false}
       rightThreshold={ACTION_WIDTH * 0.75}
       onSwipeableWillOpen={handleSwipe}
