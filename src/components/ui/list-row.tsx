@@ -1,4 +1,4 @@
-import { useContext, type ReactNode } from 'react';
+import { useContext, useState, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View, type AccessibilityProps } from 'react-native';
 
 import { sizes, spacing, type Tone } from '@/constants/theme';
@@ -58,6 +58,8 @@ export function ListRow({
 }: ListRowProps) {
   const { colors } = useTheme();
   const isInCardRow = useContext(IsInCardRowContext);
+  // Releasing a swipe must not also press the row.
+  const [isSwiping, setIsSwiping] = useState(false);
   const bodyStyle = [styles.body, isInCardRow && styles.paddedBody, isDisabled && styles.disabled];
   const deleteActionProps = onDelete && getDeleteActionProps(onDelete);
 
@@ -78,7 +80,7 @@ export function ListRow({
           aria-label={label ?? (joinStrings(contentProps) || undefined)}
           aria-checked={isChecked}
           accessibilityHint={hint}
-          disabled={isDisabled}
+          disabled={isDisabled || isSwiping}
           onPress={() => onPress()}
           {...deleteActionProps}
           style={({ pressed }) => [
@@ -98,7 +100,13 @@ export function ListRow({
     </View>
   );
 
-  return onDelete ? <SwipeableRow onDelete={onDelete}>{row}</SwipeableRow> : row;
+  return onDelete ? (
+    <SwipeableRow onDelete={onDelete} onSwipingChange={setIsSwiping}>
+      {row}
+    </SwipeableRow>
+  ) : (
+    row
+  );
 }
 
 const styles = StyleSheet.create({

@@ -21,11 +21,13 @@ export function getDeleteActionProps(onDelete: () => void): AccessibilityProps {
 
 interface SwipeableRowProps {
   onDelete: () => void;
+  /** Receives true when a drag starts, and false when the row is back at rest. */
+  onSwipingChange?: (isSwiping: boolean) => void;
   children: ReactNode;
 }
 
 /** Calls `onDelete` after a left swipe. The row never stays open, so a list can recycle it. */
-export function SwipeableRow({ onDelete, children }: SwipeableRowProps) {
+export function SwipeableRow({ onDelete, onSwipingChange, children }: SwipeableRowProps) {
   const { colors } = useTheme();
   const swipeableRef = useRef<SwipeableMethods>(null);
 
@@ -41,6 +43,8 @@ export function SwipeableRow({ onDelete, children }: SwipeableRowProps) {
       dragOffsetFromLeftEdge={Number.MAX_SAFE_INTEGER}
       overshootRight={false}
       rightThreshold={ACTION_WIDTH * 0.75}
+      onSwipeableOpenStartDrag={() => onSwipingChange?.(true)}
+      onSwipeableClose={() => onSwipingChange?.(false)}
       onSwipeableWillOpen={handleSwipe}
       renderRightActions={() => (
         <View aria-hidden style={[styles.action, { backgroundColor: colors.overdue }]}>
