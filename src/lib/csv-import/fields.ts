@@ -1,0 +1,28 @@
+import type { ImportField } from './types';
+
+/** The owner's name for each field, in the order that column matching offers them. */
+export const FIELD_LABELS: Record<ImportField, string> = {
+  date: 'Date',
+  cost: 'Cost',
+  odometer: 'Odometer',
+  type: 'Entry type',
+  category: 'Category',
+  title: 'Title',
+  place: 'Vendor or place',
+  location: 'Location',
+  notes: 'Notes',
+  fuelVolume: 'Fuel volume',
+  fuelUnitPrice: 'Price per gallon or litre',
+  fuelKind: 'Fuel kind',
+  isFullFill: 'Filled the tank',
+  isPartialFill: 'Partial fill',
+  hasMissedFill: 'Missed a fill',
+  genHours: 'Generator hours',
+  serviceItems: 'Service items',
+  nights: 'Nights',
+  rating: 'Rating',
+  currency: 'Currency',
+  distanceUnit: 'Distance unit',
+  volumeUnit: 'Volume unit',
+  vehicle: 'Vehicle',
+};

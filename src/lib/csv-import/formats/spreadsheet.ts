@@ -1,0 +1,91 @@
+import { isDateCell } from '../cells/dates';
+import { parseNumberCell, splitNumberCell } from '../cells/numbers';
+import { countKnownHeaders, guessColumns } from '../guess-columns';
+import { HEADER_SEARCH_ROW_COUNT, readHeaderUnits, toHeaderKey, type CsvTable } from '../headers';
+import type { ColumnMapping, CsvRow, ImportSource } from '../types';
+
+const SAMPLE_ROW_COUNT = 50;
+
+/** No fill-up costs this little, and no gallon or litre costs more. */
+const MAX_TYPICAL_UNIT_PRICE = 10;
+
+function countFilledCells({ cells }: CsvRow): number {
+  return cells.filter((cell) => cell.trim() !== '').length;
+}
+
+function findHighestScoreIndex(rows: CsvRow[], getScore: (row: CsvRow) => number): number {
+  const scores = rows.map(getScore);
+  return scores.indexOf(Math.max(...scores));
+}
+
+/** The header has the most usual names. Where none are usual, it is the first of the fullest rows. */
+function findSpreadsheetTable(rows: CsvRow[]): CsvTable {
+  const topRows = rows.slice(0, HEADER_SEARCH_ROW_COUNT);
+  const hasDate = ({ cells }: CsvRow) => cells.some(isDateCell);
+  const scoreNames = (row: CsvRow) => (hasDate(row) ? 0 : countKnownHeaders(row.cells));
+  const hasUsualNames = topRows.some((row) => scoreNames(row) >= 2);
+  const index = findHighestScoreIndex(topRows, hasUsualNames ? scoreNames : countFilledCells);
+  const headerRow = rows[index];
+  if (headerRow && !hasDate(headerRow)) {
+    return { header: headerRow.cells, rows: rows.slice(index + 1) };
+  }
+  const columnCount = Math.max(...topRows.map(({ cells }) => cells.length));
+  return { header: Array<string>(columnCount).fill(''), rows };
+}
+
+/** Returns the filled cells of a column in the first rows. */
+export function sampleColumn({ rows }: CsvTable, columnIndex: number): string[] {
+  return rows
+    .slice(0, SAMPLE_ROW_COUNT)
+    .map(({ cells }) => cells[columnIndex]?.trim() ?? '')
+    .filter((cell) => cell !== '');
+}
+
+function holdsDates(table: CsvTable, columnIndex: number): boolean {
+  // A whole number such as an odometer would pass as a spreadsheet's day number.
+  const cells = sampleColumn(table, columnIndex);
+  return (
+    cells.filter((cell) => /[^\d.,]|\..*\./.test(cell) && isDateCell(cell)).length * 2 >
+    cells.length
+  );
+}
+
+function holdsUnitPrices(table: CsvTable, columnIndex: number): boolean {
+  const prices = sampleColumn(table, columnIndex).flatMap((text) => splitNumberCell(text) ?? []);
+  const isUnitPrice = (price: (typeof prices)[number]) =>
+    (['.', ','] as const).some(
+      (separator) => (parseNumberCell(price, separator) ?? Infinity) < MAX_TYPICAL_UNIT_PRICE,
+    );
+  return prices.filter(isUnitPrice).length * 2 > prices.length;
+}
+
+/** Settles by the cells what the names leave open: an unnamed date, and whether "Price" is per unit. */
+function guessTableColumns(table: CsvTable): ColumnMapping {
+  const columns = guessColumns(table.header);
+  const dateIndex = columns.date ?? table.header.findIndex((_, index) => holdsDates(table, index));
+  if (dateIndex !== -1 && !Object.values(columns).includes(dateIndex)) columns.date = dateIndex;
+
+  const { cost, ...otherColumns } = columns;
+  const isUnitPrice =
+    cost !== undefined &&
+    columns.fuelVolume !== undefined &&
+    toHeaderKey(table.header[cost] ?? '').startsWith('price') &&
+    holdsUnitPrices(table, cost);
+  return isUnitPrice ? { fuelUnitPrice: cost, ...otherColumns } : columns;
+}
+
+export function describeSpreadsheet(
+  { header, rows }: CsvTable,
+  columns: ColumnMapping,
+): ImportSource {
+  return {
+    format: 'spreadsheet',
+    tables: [{ header, rows, columns, defaults: readHeaderUnits(header, columns) }],
+  };
+}
+
+/** Accepts any table. The owner then checks its columns. */
+export function detectSpreadsheet(rows: CsvRow[]): ImportSource {
+  const table = findSpreadsheetTable(rows);
+  return describeSpreadsheet(table, guessTableColumns(table));
+}
