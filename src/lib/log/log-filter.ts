@@ -1,4 +1,5 @@
 import type { DateRange } from '../calendar-date';
+import { ALL_TIME } from '../date-range';
 import type { EntryFilter } from '../entry-filter';
 import { toCategoryKey, type EntryType } from '../records/log-entry';
 
@@ -19,7 +20,7 @@ export interface LogSelection extends EntryFilter {
 
 export const EMPTY_LOG_FILTER: LogFilter = {
   type: null,
-  range: { from: null, to: null },
+  range: ALL_TIME,
   text: '',
   category: null,
 };
