@@ -1,3 +1,5 @@
+import { z } from 'zod';
+
 import { MAX_NAME_LENGTH } from '@/constants/limits';
 
 import { getFileExtension } from './file-type';
@@ -5,7 +7,13 @@ import { getFileExtension } from './file-type';
 const KNOWN_EXTENSION_PATTERN = /\.(pdf|jpe?g|png|gif|webp|hei[cf]|avif|tiff?|dng|bmp)$/i;
 
 /** Leaves room for a dot and a three-letter extension. */
-export const MAX_BASE_NAME_LENGTH = MAX_NAME_LENGTH - 4;
+const MAX_BASE_NAME_LENGTH = MAX_NAME_LENGTH - 4;
+
+export const baseNameField = z
+  .string()
+  .trim()
+  .min(1, 'Enter a name')
+  .max(MAX_BASE_NAME_LENGTH, `Use ${MAX_BASE_NAME_LENGTH} characters or fewer`);
 
 export function getBaseName(fileName: string): string {
   return fileName.trim().replace(KNOWN_EXTENSION_PATTERN, '');
