@@ -1,0 +1,8 @@
+import type { CalendarDate } from '@/lib/calendar-date';
+
+import { useBackupStatus } from './use-backup-status';
+
+/** The date on which the last backup was created. The app cannot know whether it was saved. */
+export function useLastBackupDate(): CalendarDate | null {
+  return useBackupStatus()?.lastBackupDate ?? null;
+}
