@@ -10,5 +10,7 @@ export interface ToggleRowProps {
   icon?: IconName;
   tone?: Tone;
   leading?: ReactNode;
+  /** A second control at the end of the row. */
+  control?: ReactNode;
   isDisabled?: boolean;
 }
