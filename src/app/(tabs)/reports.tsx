@@ -1,0 +1,8 @@
+import { ReportsScreen } from '@/components/reports/reports-screen';
+import { useSelectedCoach } from '@/hooks/use-selected-coach';
+
+export default function ReportsRoute() {
+  const coach = useSelectedCoach();
+  // The key clears the filters of the previous coach.
+  return coach && <ReportsScreen key={coach.id} coach={coach} />;
+}

@@ -1,0 +1,9 @@
+import { Redirect } from 'expo-router';
+
+import { PdfHistoryScreen } from '@/components/pdf-history/pdf-history-screen';
+import { useSelectedCoach } from '@/hooks/use-selected-coach';
+
+export default function PdfHistoryRoute() {
+  const coach = useSelectedCoach();
+  return coach ? <PdfHistoryScreen coach={coach} /> : <Redirect href="/" />;
+}
