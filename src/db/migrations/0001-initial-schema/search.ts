@@ -7,14 +7,34 @@
  */
 export const SEQUENCE_MODULUS = 100_000_000;
 
+const ENTRY_COLUMNS = [
+  'title',
+  'placeName',
+  'vendor',
+  'category',
+  'locationText',
+  'fuelKind',
+  'notes',
+];
+
+/** The indexed columns of each table. FTS5 functions refer to a column by its position here. */
+export const SEARCH_COLUMNS = {
+  entry_search: [...ENTRY_COLUMNS, 'itemNames'],
+  attachment_search: ['fileName', 'ocrText'],
+  contact_search: ['name', 'company', 'phone', 'email', 'website', 'metPlace', 'notes'],
+  // Only the title: a wallet item's number, phone and notes stay out of search.
+  wallet_search: ['title'],
+};
+export type SearchTable = keyof typeof SEARCH_COLUMNS;
+
 function buildRowid(date: string, sequence: string): string {
   return `(CAST(replace(${date}, '-', '') AS INTEGER) * ${SEQUENCE_MODULUS} + ${sequence})`;
 }
 
 /** `secure-delete` erases a deleted row's terms from the index at once, not at a later merge. */
-function buildIndexTable(table: string, columns: string[]): string {
+function buildIndexTable(table: SearchTable): string {
   return `
-CREATE VIRTUAL TABLE ${table} USING fts5(${columns.join()}, tokenize = 'unicode61 remove_diacritics 2');
+CREATE VIRTUAL TABLE ${table} USING fts5(${SEARCH_COLUMNS[table].join()}, tokenize = 'unicode61 remove_diacritics 2');
 INSERT INTO ${table} (${table}, rank) VALUES ('secure-delete', 1);`;
 }
 
@@ -28,15 +48,6 @@ function buildChangeEvent(table: string, columns: string[]): string {
 WHEN (${qualifyColumns('OLD', columns)}) IS NOT (${qualifyColumns('NEW', columns)})`;
 }
 
-const ENTRY_COLUMNS = [
-  'title',
-  'placeName',
-  'vendor',
-  'category',
-  'locationText',
-  'fuelKind',
-  'notes',
-];
 const ENTRY_ROWID = buildRowid('entry.date', 'entry.sequence');
 
 function buildEntryInsert(entryId: string): string {
@@ -56,7 +67,7 @@ function buildEntryDelete(entryId: string): string {
 const ENTRY_TEXT_CHANGE = buildChangeEvent('log_entries', ['date', ...ENTRY_COLUMNS]);
 
 const ENTRY_SEARCH_SCHEMA = `
-${buildIndexTable('entry_search', [...ENTRY_COLUMNS, 'itemNames'])}
+${buildIndexTable('entry_search')}
 CREATE TRIGGER index_inserted_entry AFTER INSERT ON log_entries BEGIN ${buildEntryInsert('NEW.id')} END;
 CREATE TRIGGER unindex_deleted_entry BEFORE DELETE ON log_entries BEGIN ${buildEntryDelete('OLD.id')} END;
 CREATE TRIGGER unindex_updated_entry BEFORE ${ENTRY_TEXT_CHANGE} BEGIN ${buildEntryDelete('OLD.id')} END;
@@ -90,7 +101,7 @@ const IS_OF_OLD_ENTRY = `parentType = 'entry' AND parentId = OLD.id`;
 const IS_OF_NEW_ENTRY = `parentType = 'entry' AND parentId = NEW.id`;
 
 const ATTACHMENT_SEARCH_SCHEMA = `
-${buildIndexTable('attachment_search', ['fileName', 'ocrText'])}
+${buildIndexTable('attachment_search')}
 
 -- An entry's attachment has the entry's date, so it is indexed only while the entry exists.
 CREATE VIEW searchable_attachments AS
@@ -118,7 +129,7 @@ WHERE ocrText IS NULL AND mime = 'image/jpeg' AND parentType <> 'wallet';`;
  * Erasing terms row by row takes quadratic time. This deletes the rows without it and then rewrites
  * the index once, which also leaves no deleted term behind.
  */
-function buildBulkDelete(table: string, selectRowids: string): string {
+function buildBulkDelete(table: SearchTable, selectRowids: string): string {
   return `
   INSERT INTO ${table} (${table}, rank) VALUES ('secure-delete', 0);
   DELETE FROM ${table} WHERE rowid IN (${selectRowids});
@@ -132,13 +143,14 @@ CREATE TRIGGER unindex_deleted_coach BEFORE DELETE ON coaches BEGIN
   ${buildBulkDelete('attachment_search', 'SELECT searchRowid FROM searchable_attachments WHERE entryCoachId = OLD.id')}
 END;`;
 
-/** Indexes `columns` of `sourceTable`, with the row's sequence as the rowid. */
-function buildUndatedSearchSchema(table: string, sourceTable: string, columns: string[]): string {
+/** Indexes each row of `sourceTable`, with the row's sequence as the rowid. */
+function buildUndatedSearchSchema(table: SearchTable, sourceTable: string): string {
+  const columns = SEARCH_COLUMNS[table];
   const insertRow = `INSERT INTO ${table} (rowid, ${columns.join()})
     VALUES (NEW.sequence, ${qualifyColumns('NEW', columns)});`;
   const deleteRow = `DELETE FROM ${table} WHERE rowid = OLD.sequence;`;
   return `
-${buildIndexTable(table, columns)}
+${buildIndexTable(table)}
 CREATE TRIGGER index_inserted_${sourceTable} AFTER INSERT ON ${sourceTable} BEGIN ${insertRow} END;
 CREATE TRIGGER unindex_deleted_${sourceTable} AFTER DELETE ON ${sourceTable} BEGIN ${deleteRow} END;
 CREATE TRIGGER index_updated_${sourceTable} AFTER ${buildChangeEvent(sourceTable, columns)} BEGIN
@@ -150,15 +162,6 @@ export const SEARCH_SCHEMA = [
   ENTRY_SEARCH_SCHEMA,
   ATTACHMENT_SEARCH_SCHEMA,
   COACH_DELETION_SCHEMA,
-  buildUndatedSearchSchema('contact_search', 'contacts', [
-    'name',
-    'company',
-    'phone',
-    'email',
-    'website',
-    'metPlace',
-    'notes',
-  ]),
-  // Only the title: a wallet item's number, phone and notes stay out of search.
-  buildUndatedSearchSchema('wallet_search', 'wallet_items', ['title']),
+  buildUndatedSearchSchema('contact_search', 'contacts'),
+  buildUndatedSearchSchema('wallet_search', 'wallet_items'),
 ].join('');
