@@ -9,7 +9,7 @@ import { toFormValues } from '@/lib/entries/entry-form-values';
 import { getDeletionPrompt } from '@/lib/entries/entry-messages';
 import type { StoredEntry } from '@/operations/entries/load-entry-form';
 
-import { EntryFields } from './entry-fields';
+import { EntryFormContent } from './entry-form-content';
 
 export function EditEntryForm({ entry, attachments, defaults }: StoredEntry) {
   const { schedule, fuelVolumeUnit } = defaults;
@@ -38,13 +38,12 @@ export function EditEntryForm({ entry, attachments, defaults }: StoredEntry) {
         onDelete: () => deleteEntry(entry),
       }}
     >
-      <EntryFields
-        control={form.control}
+      <EntryFormContent
         context={context}
         type={entry.type}
         schedule={schedule}
         storedEntry={entry}
-        receipts={null}
+        form={form}
       />
     </FormScreen>
   );

@@ -19,7 +19,7 @@ import { getCreationMessage } from '@/lib/entries/entry-messages';
 import type { EntryType } from '@/lib/records/log-entry';
 import type { EntryDefaults } from '@/operations/entries/load-entry-form';
 
-import { EntryFields } from './entry-fields';
+import { EntryFormContent } from './entry-form-content';
 
 export interface NewEntryOptions {
   type: EntryType;
@@ -76,14 +76,13 @@ export function NewEntryForm({
         serviceItemId ? undefined : { label: 'Save and add another', onSave: saveAndStartNext }
       }
     >
-      <EntryFields
-        control={form.control}
+      <EntryFormContent
         context={context}
         type={type}
         schedule={schedule}
         storedEntry={null}
         isScan={isScan}
-        receipts={null}
+        form={form}
       />
     </FormScreen>
   );

@@ -1,16 +1,10 @@
 import { NumberField } from '@/components/forms/number-field';
 import { formatNumber } from '@/lib/number-format';
 import { getEntryMeter } from '@/lib/readings/entry-readings';
-import type { ReadingMeter } from '@/lib/records/reading';
+import { getMeterLabel } from '@/lib/readings/meter-labels';
 import { getMeterUnit, type Meter } from '@/lib/units';
 
 import type { EntryFieldsProps } from './entry-fields-props';
-
-const LABELS: Record<ReadingMeter, string> = {
-  odometer: 'Odometer',
-  towOdometer: 'Tow vehicle odometer',
-  genHours: 'Generator hours',
-};
 
 export function ReadingField({
   control,
@@ -19,13 +13,13 @@ export function ReadingField({
   schedule,
   meter,
 }: EntryFieldsProps & { meter: Meter }) {
-  const entryMeter = getEntryMeter(schedule.coach, { type }, meter);
-  const current = entryMeter === meter ? schedule.readings[meter] : null;
+  const isTowVehicle = getEntryMeter(schedule.coach, { type }, meter) === 'towOdometer';
+  const current = isTowVehicle ? null : schedule.readings[meter];
   return (
     <NumberField
       control={control}
       name={meter}
-      label={LABELS[entryMeter]}
+      label={isTowVehicle ? 'Tow vehicle odometer' : getMeterLabel(meter, schedule.coach)}
       suffix={getMeterUnit(meter, schedule.coach.unit)}
       placeholder={current ? `Now ${formatNumber(current.value, context.locale)}` : undefined}
     />

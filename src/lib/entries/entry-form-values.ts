@@ -60,14 +60,22 @@ export function formatPriceInput(priceMilli: number, { locale }: EntryFormContex
   return formatNumberInput(priceMilli / 10 ** PRICE_DECIMAL_COUNT, locale);
 }
 
+export function parseCostInput(text: string, { currency, locale }: EntryFormContext) {
+  return parseScaledInput(text, locale, getCurrencyExponent(currency));
+}
+
+export function parsePriceInput(text: string, { locale }: EntryFormContext) {
+  return parseScaledInput(text, locale, PRICE_DECIMAL_COUNT);
+}
+
 /** Returns volume × price, or null unless the entry is a fill with both. */
 export function calculateFormCostMinor(
   values: Pick<EntryFormValues, 'type' | 'fuelVolume' | 'fuelUnitPriceMilli'>,
-  { currency, locale }: EntryFormContext,
+  context: EntryFormContext,
 ): number | null {
+  const { currency, locale } = context;
   const fuelVolume = parseNumberInput(values.fuelVolume, locale) ?? NaN;
-  const fuelUnitPriceMilli =
-    parseScaledInput(values.fuelUnitPriceMilli, locale, PRICE_DECIMAL_COUNT) ?? NaN;
+  const fuelUnitPriceMilli = parsePriceInput(values.fuelUnitPriceMilli, context) ?? NaN;
   return values.type === 'fuel' && fuelVolume > 0 && fuelUnitPriceMilli >= 0
     ? calculateFuelCostMinor({ fuelVolume, fuelUnitPriceMilli, currency })
     : null;
@@ -113,7 +121,11 @@ export function toFormValues(
   };
 }
 
-function parseTypeFields(values: EntryFormValues, locale: string): Partial<LogEntryFields> {
+function parseTypeFields(
+  values: EntryFormValues,
+  context: EntryFormContext,
+): Partial<LogEntryFields> {
+  const { locale } = context;
   const { locationText, rating, completedItems, fuelKind, fuelVolumeUnit } = values;
   switch (values.type) {
     case 'maintenance':
@@ -123,11 +135,7 @@ function parseTypeFields(values: EntryFormValues, locale: string): Partial<LogEn
         fuelKind,
         fuelVolumeUnit,
         fuelVolume: parseNumberInput(values.fuelVolume, locale),
-        fuelUnitPriceMilli: parseScaledInput(
-          values.fuelUnitPriceMilli,
-          locale,
-          PRICE_DECIMAL_COUNT,
-        ),
+        fuelUnitPriceMilli: parsePriceInput(values.fuelUnitPriceMilli, context),
         isPartialFill: values.isPartialFill,
         hasMissedFill: values.hasMissedFill,
       };
@@ -150,8 +158,7 @@ export function parseFormValues(
   context: EntryFormContext,
 ) {
   const { type, date, title, category, notes, place, attachments } = values;
-  const { currency, locale } = context;
-  const typedCostMinor = parseScaledInput(values.costMinor, locale, getCurrencyExponent(currency));
+  const typedCostMinor = parseCostInput(values.costMinor, context);
   return {
     ...baseFields,
     type,
@@ -162,7 +169,7 @@ export function parseFormValues(
     place,
     attachments,
     costMinor: typedCostMinor ?? calculateFormCostMinor(values, context) ?? 0,
-    odometer: parseNumberInput(values.odometer, locale),
-    ...parseTypeFields(values, locale),
+    odometer: parseNumberInput(values.odometer, context.locale),
+    ...parseTypeFields(values, context),
   };
 }
