@@ -16,12 +16,13 @@ export interface FillSequence {
   excludedId?: string;
 }
 
-/** Every query binds `toParameters` as ?1 to ?4. */
-const IS_IN_SEQUENCE = `fill.coachId = ?1 AND fill.type = 'fuel' AND fill.fuelKind IS ?2 AND fill.id IS NOT ?4`;
-const IS_FILL_READING = `reading.entryId = fill.id AND reading.meter = ?3 AND reading.isCorrected = 0`;
+/** Binds `toParameters` as ?1 to ?3. */
+const IS_IN_SEQUENCE = `fill.coachId = ?1 AND fill.type = 'fuel' AND fill.fuelKind IS ?2 AND fill.id IS NOT ?3`;
+/** Binds the meter as ?4. */
+const IS_FILL_READING = `reading.entryId = fill.id AND reading.meter = ?4 AND reading.isCorrected = 0`;
 
-function toParameters({ coachId, fuelKind, meter, excludedId }: FillSequence) {
-  return [coachId, fuelKind, meter, excludedId ?? null];
+function toParameters({ coachId, fuelKind, excludedId }: FillSequence) {
+  return [coachId, fuelKind, excludedId ?? null];
 }
 
 export async function listFills(
@@ -36,7 +37,7 @@ export async function listFills(
      FROM log_entries AS fill INDEXED BY fills_by_date
      LEFT JOIN readings AS reading INDEXED BY readings_by_entry ON ${IS_FILL_READING}
      WHERE ${IS_IN_SEQUENCE} AND fill.date BETWEEN ?5 AND ?6`,
-    [...toParameters(sequence), from, to],
+    [...toParameters(sequence), sequence.meter, from, to],
   );
   return rows.map((row) => ({
     ...row,
@@ -51,10 +52,10 @@ async function findRestartDate(db: SqlExecutor, sequence: FillSequence, date: Ca
     db,
     `SELECT coalesce(
        (SELECT date FROM log_entries AS fill INDEXED BY fill_restarts
-        WHERE ${IS_IN_SEQUENCE} AND (hasMissedFill OR fuelVolume IS NULL) AND date < ?5
+        WHERE ${IS_IN_SEQUENCE} AND (hasMissedFill OR fuelVolume IS NULL) AND date < ?4
         ORDER BY date DESC LIMIT 1),
        (SELECT date FROM log_entries AS fill INDEXED BY fills_by_date
-        WHERE ${IS_IN_SEQUENCE} AND date < ?5 ORDER BY date LIMIT 1)
+        WHERE ${IS_IN_SEQUENCE} AND date < ?4 ORDER BY date LIMIT 1)
      ) AS restartDate`,
     [...toParameters(sequence), date],
   );
@@ -96,7 +97,13 @@ export async function findSegmentStartDate(
          WHERE ${IS_IN_SEQUENCE} AND NOT fill.isPartialFill AND fill.date >= ?5 AND fill.date < ?6
          ORDER BY fill.date DESC LIMIT 1)
      ORDER BY reading.lifetimeValue DESC, reading.date LIMIT 1`,
-    [...toParameters(sequence), restartDate, date, JSON.stringify(listYears(restartDate, date))],
+    [
+      ...toParameters(sequence),
+      sequence.meter,
+      restartDate,
+      date,
+      JSON.stringify(listYears(restartDate, date)),
+    ],
   );
   return row?.date ?? null;
 }

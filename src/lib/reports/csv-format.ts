@@ -113,5 +113,11 @@ export function formatCsvRows(
     const cells = toCells(entry, coach);
     return columns.map((column) => cells[column]);
   });
-  return Papa.unparse(rows, { newline: LINE_BREAK, escapeFormulae: FORMULA_PATTERN }) + LINE_BREAK;
+  const records = Papa.unparse(rows, {
+    newline: LINE_BREAK,
+    escapeFormulae: FORMULA_PATTERN,
+    // Some spreadsheets also split an unquoted cell at a semicolon or a tab.
+    quotes: (cell) => typeof cell === 'string' && /[;\t]/.test(cell),
+  });
+  return records + LINE_BREAK;
 }
