@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 
 import { TextRecognitionDriver } from '@/components/attachments/text-recognition-driver';
 import { useServices } from '@/context/services';
+import { useNotificationTaps } from '@/hooks/service/use-notification-taps';
 import { useTheme } from '@/hooks/use-theme';
 
 /** The navigator. It mounts once the fonts and the logbook are ready, and then hides the splash. */
@@ -12,6 +13,7 @@ export function RootStack() {
   const baseTheme = isDark ? DarkTheme : DefaultTheme;
 
   useEffect(() => splashScreen.hide(), [splashScreen]);
+  useNotificationTaps();
 
   return (
     <ThemeProvider

@@ -1,0 +1,7 @@
+import { ServiceListScreen } from '@/components/service/service-list-screen';
+import { useSelectedCoach } from '@/hooks/use-selected-coach';
+
+export default function ServiceRoute() {
+  const coach = useSelectedCoach();
+  return coach && <ServiceListScreen key={coach.id} coach={coach} />;
+}

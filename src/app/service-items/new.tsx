@@ -1,0 +1,9 @@
+import { Redirect } from 'expo-router';
+
+import { NewItemScreen } from '@/components/service/form/new-item-screen';
+import { useSelectedCoach } from '@/hooks/use-selected-coach';
+
+export default function NewServiceItemRoute() {
+  const coach = useSelectedCoach();
+  return coach ? <NewItemScreen initialCoach={coach} /> : <Redirect href="/welcome" />;
+}

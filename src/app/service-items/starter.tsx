@@ -1,0 +1,9 @@
+import { Redirect } from 'expo-router';
+
+import { StarterScreen } from '@/components/service/starter/starter-screen';
+import { useSelectedCoach } from '@/hooks/use-selected-coach';
+
+export default function StarterScheduleRoute() {
+  const coach = useSelectedCoach();
+  return coach ? <StarterScreen initialCoach={coach} /> : <Redirect href="/welcome" />;
+}

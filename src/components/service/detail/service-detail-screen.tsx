@@ -1,0 +1,70 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { IconButton } from '@/components/ui/icon-button';
+import { Screen } from '@/components/ui/screen';
+import { SectionHeader } from '@/components/ui/section-header';
+import { Text } from '@/components/ui/text';
+import { useServiceDetail } from '@/hooks/service/use-service-queries';
+import { useSelectCoach } from '@/hooks/use-selected-coach';
+
+import { MissingItemScreen } from '../missing-item-screen';
+import { PendingScreen } from '../pending-screen';
+import { BaselineSection } from './baseline-section';
+import { HistorySection } from './history-section';
+import { StatusCard } from './status-card';
+import { TriggerSection } from './trigger-section';
+
+const HISTORY_PAGE_SIZE = 10;
+
+export function ServiceDetailScreen({ id }: { id: string }) {
+  const [historyLimit, setHistoryLimit] = useState(HISTORY_PAGE_SIZE);
+  const query = useServiceDetail(id, historyLimit);
+  const selectCoach = useSelectCoach();
+
+  const detail = query.data;
+  if (query.isError || detail === undefined) {
+    return <PendingScreen title="Service item" leading="back" query={query} />;
+  }
+  if (detail === null) return <MissingItemScreen />;
+  const { item } = detail.scheduled;
+
+  function openMaintenanceForm() {
+    // The entry form writes to the selected coach, and a link can open another coach's item.
+    selectCoach(item.coachId);
+    router.push({ pathname: '/entries/new', params: { type: 'maintenance', serviceItemId: id } });
+  }
+
+  return (
+    <Screen
+      title={item.name}
+      subtitle={detail.coach.name}
+      headerAction={
+        <IconButton
+          label="Edit item"
+          icon="create-outline"
+          onPress={() => router.push(`/service-items/${id}/edit`)}
+        />
+      }
+      footer={<Button label="Mark done" icon="checkmark-circle" onPress={openMaintenanceForm} />}
+    >
+      <StatusCard detail={detail} />
+      <TriggerSection detail={detail} />
+      <BaselineSection detail={detail} />
+      {item.notes.trim() !== '' && (
+        <>
+          <SectionHeader title="Notes" />
+          <Card>
+            <Text selectable>{item.notes}</Text>
+          </Card>
+        </>
+      )}
+      <HistorySection
+        detail={detail}
+        onShowMore={() => setHistoryLimit(historyLimit + HISTORY_PAGE_SIZE)}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,51 @@
+import { useState } from 'react';
+
+import { formatNumberInput } from '@/lib/number-input';
+import {
+  createItemFormSchema,
+  createItemFormValues,
+  getFormDefaultThresholds,
+  toItemFields,
+  type ItemFormContext,
+} from '@/lib/service/item-form';
+import { getDefaultThresholds, type ServiceThresholds } from '@/lib/service-status';
+
+import { useZodForm } from '../use-zod-form';
+
+type ThresholdName = keyof ServiceThresholds;
+
+const THRESHOLD_NAMES: ThresholdName[] = ['soonDistance', 'soonDays', 'soonGenHours'];
+
+function listCustomThresholds({ item }: ItemFormContext): ThresholdName[] {
+  if (!item) return [];
+  const defaults = getDefaultThresholds(item);
+  return THRESHOLD_NAMES.filter((name) => item[name] !== defaults[name]);
+}
+
+/** `isReplacingEstimate` opens an estimated item with its last-done fields shown. */
+export function useItemForm(context: ItemFormContext, isReplacingEstimate: boolean) {
+  const values = createItemFormValues(context);
+  const form = useZodForm({
+    defaultValues: isReplacingEstimate ? { ...values, isBaselineEstimated: false } : values,
+    schema: createItemFormSchema(context),
+    toSchemaInput: (formValues) => toItemFields(formValues, context),
+  });
+  const [customThresholds, setCustomThresholds] = useState(() => listCustomThresholds(context));
+
+  /** Call it after the interval of threshold `name` changes. A typed threshold stays. */
+  function updateDefaultThreshold(name: ThresholdName) {
+    if (customThresholds.includes(name)) return;
+    const defaults = getFormDefaultThresholds(form.getValues(), context.locale);
+    form.setValue(name, formatNumberInput(defaults[name], context.locale));
+  }
+
+  /** Call it after the owner types `text` as threshold `name`. Blank text restores the default. */
+  function trackTypedThreshold(name: ThresholdName, text: string) {
+    const otherNames = customThresholds.filter((customName) => customName !== name);
+    setCustomThresholds(text.trim() === '' ? otherNames : [...otherNames, name]);
+  }
+
+  return { form, updateDefaultThreshold, trackTypedThreshold };
+}
+
+export type ItemForm = ReturnType<typeof useItemForm>;
