@@ -31,3 +31,11 @@ it.each([
     expect(await findLogEntry(context.db, entryId)).toMatchObject(expected);
   },
 );
+
+it('refuses a relabelling that takes a cost past the limit', async () => {
+  const context = await openTestLogbook();
+  await addEntry(context, await addCoach(context), buildFuelEntry({ costMinor: 99_999_999_999 }));
+  await expect(
+    updateSettings(context, { currency: 'KWD' }, { shouldRelabelEntries: true }),
+  ).rejects.toThrow('exceeds MAX_COST_MINOR');
+});

@@ -181,3 +181,12 @@ export async function relabelEntryCurrency(
     [toCurrency, multiplier, divisor, fromCurrency],
   );
 }
+
+export async function getHighestCostMinor(db: SqlExecutor, currency: string): Promise<number> {
+  const row = await queryRow<{ costMinor: number | null }>(
+    db,
+    'SELECT max(costMinor) AS costMinor FROM log_entries WHERE currency = ?',
+    [currency],
+  );
+  return row?.costMinor ?? 0;
+}
