@@ -1,10 +1,10 @@
+import { FUEL_KIND_LABELS } from '@/constants/entry-labels';
+
 import { formatDate } from '../date-format';
 import { formatMoney } from '../money';
 import { formatNumber, getNumberFormat } from '../number-format';
 import type { VolumeUnit } from '../units';
 import type { ReceiptProposal } from './receipt-proposal';
-
-const FUEL_KIND_LABELS = { gas: 'Gas', diesel: 'Diesel', propane: 'Propane' };
 
 interface ProposalFormat {
   locale: string;

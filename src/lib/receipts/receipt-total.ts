@@ -27,8 +27,8 @@ function isDerivedFrom(total: LabelledAmount, base: LabelledAmount, amounts: Lab
   );
 }
 
-function listSubtotalsBefore(total: LabelledAmount, amounts: LabelledAmount[]) {
-  return amounts.slice(0, amounts.indexOf(total)).filter(({ kind }) => kind === 'subtotal');
+function listAmountsBefore(total: LabelledAmount, amounts: LabelledAmount[], kinds: AmountKind[]) {
+  return amounts.slice(0, amounts.indexOf(total)).filter(({ kind }) => kinds.includes(kind));
 }
 
 /** Returns whether other figures on the receipt give the same amount. */
@@ -49,7 +49,9 @@ function isCorroborated(
     isRepeated ||
     total.amountMinor === fuelCostMinor ||
     total.amountMinor === findAmount('cash') - findAmount('change') ||
-    listSubtotalsBefore(total, amounts).some((subtotal) => isDerivedFrom(total, subtotal, amounts))
+    listAmountsBefore(total, amounts, ['subtotal', 'amountDue']).some((base) =>
+      isDerivedFrom(total, base, amounts),
+    )
   );
 }
 
@@ -69,6 +71,15 @@ function selectTotal(amounts: LabelledAmount[]): LabelledAmount | null {
     return isConsistent ? total : null;
   }
   return null;
+}
+
+/** A larger amount due below `total` replaces it, as where tax follows `TOTAL CHARGES`. */
+function applyLaterAmountDue(total: LabelledAmount, amounts: LabelledAmount[]) {
+  const amountDue = amounts
+    .slice(amounts.indexOf(total) + 1)
+    .find(({ kind, amountMinor }) => kind === 'amountDue' && amountMinor > total.amountMinor);
+  if (!amountDue) return total;
+  return isDerivedFrom(amountDue, total, amounts) ? amountDue : null;
 }
 
 /** Adds a tip that is printed below `total`. Returns null where the sum is not printed too. */
@@ -92,7 +103,8 @@ interface TotalEvidence {
 
 /** Returns what was paid, or null where the receipt leaves it in doubt. */
 export function findReceiptTotal({ lines, amounts, currency, fuelCostMinor }: TotalEvidence) {
-  const total = selectTotal(amounts);
+  const labelledTotal = selectTotal(amounts);
+  const total = labelledTotal && applyLaterAmountDue(labelledTotal, amounts);
   if (!total || total.amountMinor < 0 || (total.currency ?? currency) !== currency) return null;
   if (lines.some((line) => REFUND_PATTERN.test(line))) return null;
 
@@ -104,7 +116,7 @@ export function findReceiptTotal({ lines, amounts, currency, fuelCostMinor }: To
   const needsCorroboration =
     !total.isPairingCertain ||
     total.kind === 'cardPayment' ||
-    listSubtotalsBefore(total, amounts).length > 0;
+    listAmountsBefore(total, amounts, ['subtotal']).length > 0;
   if (needsCorroboration && !isCorroborated(total, amounts, fuelCostMinor)) return null;
   return addLaterTip(total, amounts);
 }
