@@ -32,5 +32,5 @@ export function DateRangePicker({ range, onSelect }: RangePickerProps) {
 }
 
 const styles = StyleSheet.create({
-  presets: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  presets: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, rowGap: 2 },
 });

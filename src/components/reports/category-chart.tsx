@@ -1,5 +1,4 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { BarChart } from 'react-native-gifted-charts';
 
 import { ENTRY_TYPE_APPEARANCE } from '@/constants/appearance';
 import { spacing } from '@/constants/theme';
@@ -9,8 +8,9 @@ import { listCategoryBars } from '@/lib/reports/chart-series';
 import { formatCompactMoney } from '@/lib/reports/report-format';
 import type { Spending } from '@/lib/reports/spending';
 
+import { BarPlot } from './bar-plot';
 import { ChartLabel } from './chart-label';
-import { BARE_PLOT_PROPS, getBarLayout, MAX_CHART_FONT_SCALE, useChartWidth } from './chart-layout';
+import { MAX_CHART_FONT_SCALE, useChartWidth } from './chart-layout';
 
 const MIN_COLUMN_WIDTH = 62;
 /** Leaves room for the label above the tallest bar. */
@@ -42,15 +42,11 @@ export function CategoryChart({ spending: { categories, currency } }: { spending
 
   return (
     <View accessible role="img" aria-label={`Spending by category: ${description}`}>
-      <BarChart
-        {...BARE_PLOT_PROPS}
-        {...getBarLayout(width, bars.length)}
-        data={data}
+      <BarPlot
+        bars={data}
+        width={width}
         maxValue={AXIS_OVERSHOOT * Math.max(...data.map(({ value }) => value))}
-        minHeight={3}
-        barBorderTopLeftRadius={8}
-        barBorderTopRightRadius={8}
-        disablePress
+        minBarHeight={3}
       />
       <View style={styles.labels}>
         {bars.map(({ label }, index) => (

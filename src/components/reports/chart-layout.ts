@@ -5,7 +5,6 @@ import { sizes, spacing } from '@/constants/theme';
 const CARD_BORDER_WIDTH = 1;
 
 export const PLOT_HEIGHT = 120;
-/** The space that the chart library leaves above a plot by default. */
 export const PLOT_TOP_INSET = 10;
 /** Chart text grows less than body text. Each chart's accessible name has its values in full. */
 export const MAX_CHART_FONT_SCALE = 1.2;
@@ -20,6 +19,7 @@ export function useChartWidth(): number {
 /** Leaves only the plot. `ChartLabel` and `ValueAxis` draw the text, in the app's type and colours. */
 export const BARE_PLOT_PROPS = {
   height: PLOT_HEIGHT,
+  yAxisExtraHeight: PLOT_TOP_INSET,
   hideAxesAndRules: true,
   hideYAxisText: true,
   yAxisLabelWidth: 0,
@@ -29,11 +29,3 @@ export const BARE_PLOT_PROPS = {
   endSpacing: 0,
   disableScroll: true,
 } as const;
-
-/** Returns the props that centre `barCount` bars in equal columns across `width`. */
-export function getBarLayout(width: number, barCount: number) {
-  const columnWidth = width / barCount;
-  const barWidth = Math.min(56, columnWidth * 0.64);
-  const gap = columnWidth - barWidth;
-  return { width, barWidth, spacing: gap, initialSpacing: gap / 2 };
-}

@@ -1,5 +1,4 @@
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
-import { BarChart } from 'react-native-gifted-charts';
 
 import { useFormat } from '@/hooks/use-format';
 import { useTheme } from '@/hooks/use-theme';
@@ -9,12 +8,14 @@ import { roundUpAxisValue } from '@/lib/reports/chart-series';
 import { formatCompactMoney } from '@/lib/reports/report-format';
 import type { MonthTotal } from '@/lib/reports/spending';
 
+import { BarPlot } from './bar-plot';
 import { ChartLabel } from './chart-label';
-import { BARE_PLOT_PROPS, getBarLayout, useChartWidth } from './chart-layout';
+import { useChartWidth } from './chart-layout';
 import { VALUE_AXIS_WIDTH, ValueAxis } from './value-axis';
 
 /** A narrower column shows the month's initial. */
 const MIN_ABBREVIATION_WIDTH = 34;
+const UNSELECTED_ALPHA = '80';
 
 interface MonthChartProps {
   months: MonthTotal[];
@@ -48,17 +49,14 @@ export function MonthChart({ months, selectedMonth, maxCostMinor, onSelect }: Mo
     <View accessible role="img" aria-label={`Spending by month: ${description}`}>
       <ValueAxis labels={axisLabels} />
       <View style={styles.plot}>
-        <BarChart
-          {...BARE_PLOT_PROPS}
-          {...getBarLayout(width, months.length)}
-          data={months.map((month) => ({
+        <BarPlot
+          bars={months.map((month) => ({
             value: month.costMinor,
-            frontColor: month === selectedMonth ? colors.primary : colors.controlBorder,
+            frontColor:
+              month === selectedMonth ? colors.primary : colors.primary + UNSELECTED_ALPHA,
           }))}
+          width={width}
           maxValue={axisMaximum}
-          barBorderTopLeftRadius={4}
-          barBorderTopRightRadius={4}
-          disablePress
         />
         <View style={styles.labels}>
           {months.map((month) => (

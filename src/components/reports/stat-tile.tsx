@@ -16,7 +16,10 @@ interface StatTileProps {
 export function StatTile({ label, value, requirement, detail }: StatTileProps) {
   return (
     <Card style={styles.card}>
-      <View accessible aria-label={`${label}: ${value ?? requirement}`}>
+      <View
+        accessible
+        aria-label={[`${label}: ${value ?? requirement}`, detail].filter(Boolean).join(', ')}
+      >
         <Text variant={value === null ? 'label' : 'headline'}>{value ?? requirement}</Text>
         <Text variant="caption" color="textSecondary">
           {label}

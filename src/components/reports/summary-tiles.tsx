@@ -9,6 +9,11 @@ import type { Spending } from '@/lib/reports/spending';
 
 import { StatTile } from './stat-tile';
 
+const MIN_TILE_WIDTH = 100;
+const TILE_INSET = 26;
+/** The average width of a character of a tile's value. */
+const CHARACTER_WIDTH = 12;
+
 interface SummaryTilesProps {
   coach: Coach;
   report: Report;
@@ -18,12 +23,16 @@ interface SummaryTilesProps {
 export function SummaryTiles({ coach, report: { economy, travel }, spending }: SummaryTilesProps) {
   const { locale } = useFormat();
   const { averageEconomy } = economy;
+  const isMetric = coach.unit === 'km';
   const distanceCost = calculateDistanceCost(travel, spending.currency);
   const nightCost = calculateNightCost(spending);
-  const isMetric = coach.unit === 'km';
+  const distanceRate = distanceCost && formatRate(distanceCost, locale);
+  const nightRate = nightCost && formatRate(nightCost, locale);
+  // The tiles stack before an amount would break across lines.
+  const rateWidth = CHARACTER_WIDTH * Math.max(distanceRate?.length ?? 0, nightRate?.length ?? 0);
 
   return (
-    <Columns minColumnWidth={104}>
+    <Columns minColumnWidth={Math.max(MIN_TILE_WIDTH, TILE_INSET + rateWidth)}>
       <StatTile
         label={`Avg. ${ECONOMY_UNITS[coach.unit].label}`}
         value={averageEconomy === null ? null : formatFixed(averageEconomy, locale, 1)}
@@ -36,14 +45,10 @@ export function SummaryTiles({ coach, report: { economy, travel }, spending }: S
       />
       <StatTile
         label={isMetric ? 'Per km' : 'Per mile'}
-        value={distanceCost && formatRate(distanceCost, locale)}
+        value={distanceRate}
         requirement={travel ? 'Needs costs on the road' : 'Needs two readings'}
       />
-      <StatTile
-        label="Per night"
-        value={nightCost && formatRate(nightCost, locale)}
-        requirement="Needs a paid stay"
-      />
+      <StatTile label="Per night" value={nightRate} requirement="Needs a paid stay" />
     </Columns>
   );
 }

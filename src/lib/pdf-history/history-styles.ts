@@ -113,6 +113,9 @@ export const HISTORY_STYLES = html`<style>
   tbody.entry {
     break-inside: avoid;
   }
+  .long-entry tr + tr {
+    break-inside: auto;
+  }
   .number {
     text-align: right;
     font-variant-numeric: tabular-nums;

@@ -12,6 +12,14 @@ import { classifyReading } from '../readings/meter-history';
 import { getEntryPlace, type LogEntry } from '../records/log-entry';
 import { formatReading, type Meter } from '../units';
 
+const NOTES_LINE_LENGTH = 110;
+const MAX_UNBROKEN_LINE_COUNT = 25;
+
+/** Notes of about half a page or more flow across pages, since moving them whole leaves blank pages. */
+function isLongText(notes: string): boolean {
+  return notes.split('\n').length + notes.length / NOTES_LINE_LENGTH > MAX_UNBROKEN_LINE_COUNT;
+}
+
 /** Returns what a reader must know about the entry's reading, or null. */
 function getReadingRemark(history: ServiceHistory, entry: LogEntry, meter: Meter, value: number) {
   const isCorrected = meter === 'odometer' ? entry.isOdometerCorrected : entry.isGenHoursCorrected;
@@ -48,9 +56,8 @@ function renderEntry(
 ) {
   const meters = listHistoryMeters(history.coach);
   const hasNotes = options.hasNotes && entry.notes.trim() !== '';
-  // Notes span the table, so that the longest ones still fit on one page.
   const notesColumnCount = 2 + meters.length + Number(options.hasCosts);
-  return html`<tbody class="entry">
+  return html`<tbody class="${hasNotes && isLongText(entry.notes) ? 'long-entry' : 'entry'}">
     <tr class="${hasNotes && 'has-notes'}">
       <td>
         ${formatDate(entry.date)}
