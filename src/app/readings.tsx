@@ -1,0 +1,9 @@
+import { Redirect } from 'expo-router';
+
+import { ReadingHistoryScreen } from '@/components/readings/reading-history-screen';
+import { useSelectedCoach } from '@/hooks/use-selected-coach';
+
+export default function ReadingsRoute() {
+  const coach = useSelectedCoach();
+  return coach ? <ReadingHistoryScreen key={coach.id} coach={coach} /> : <Redirect href="/" />;
+}

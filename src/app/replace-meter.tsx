@@ -1,0 +1,13 @@
+import { Redirect, useLocalSearchParams } from 'expo-router';
+
+import { ReplaceMeterScreen } from '@/components/readings/replace-meter-screen';
+import { useSelectedCoach } from '@/hooks/use-selected-coach';
+import { METERS } from '@/lib/units';
+
+export default function ReplaceMeterRoute() {
+  const params = useLocalSearchParams<{ meter?: string; value?: string }>();
+  const coach = useSelectedCoach();
+  const meter = METERS.find((name) => name === params.meter);
+  if (!coach || !meter) return <Redirect href="/" />;
+  return <ReplaceMeterScreen coach={coach} meter={meter} value={Number(params.value) || 0} />;
+}

@@ -1,0 +1,73 @@
+import { router } from 'expo-router';
+
+import { Badge } from '@/components/ui/badge';
+import type { IconName } from '@/components/ui/icon';
+import { IconButton } from '@/components/ui/icon-button';
+import { ListRow } from '@/components/ui/list-row';
+import type { Tone } from '@/constants/theme';
+import { useFormat } from '@/hooks/use-format';
+import { formatDate, formatMonthAndDay } from '@/lib/date-format';
+import type { HistoryReading } from '@/lib/readings/reading-history';
+import type { ReadingSource } from '@/lib/records/reading';
+import type { DistanceUnit, Meter } from '@/lib/units';
+
+const SOURCE_APPEARANCE: Record<ReadingSource, { label: string; icon: IconName; tone: Tone }> = {
+  manual: { label: 'Updated by you', icon: 'create', tone: 'primary' },
+  entry: { label: 'Log entry', icon: 'book', tone: 'neutral' },
+  correction: { label: 'Correction', icon: 'arrow-undo', tone: 'dueSoon' },
+  replacement: { label: 'Meter replaced', icon: 'swap-horizontal', tone: 'maintenance' },
+};
+
+function getBadge({ isCurrent, isCorrected }: HistoryReading) {
+  if (isCurrent) return { label: 'Current', icon: 'checkmark-circle', tone: 'ok' } as const;
+  if (isCorrected)
+    return { label: 'Corrected, not counted', icon: 'alert-circle', tone: 'dueSoon' } as const;
+  return null;
+}
+
+interface ReadingRowProps {
+  reading: HistoryReading;
+  meter: Meter;
+  unit: DistanceUnit;
+  onDelete: () => void;
+}
+
+/** A reading on an entry opens that entry. Any other reading can be deleted. */
+export function ReadingRow({ reading, meter, unit, onDelete }: ReadingRowProps) {
+  const { formatReading } = useFormat();
+  const { entryId, replacedValue } = reading;
+  const { label: sourceLabel, icon, tone } = SOURCE_APPEARANCE[reading.source];
+  const title = formatReading(reading.value, meter, unit);
+  const origin =
+    replacedValue === null
+      ? (reading.entryHeadline ?? sourceLabel)
+      : `${sourceLabel} at ${formatReading(replacedValue, meter, unit)}`;
+  const badge = getBadge(reading);
+  const rowProps = {
+    icon,
+    tone,
+    title,
+    subtitle: `${formatMonthAndDay(reading.date)} · ${origin}`,
+    footer: badge && <Badge {...badge} />,
+    label: [title, formatDate(reading.date), origin, badge?.label].filter(Boolean).join(', '),
+  };
+
+  if (entryId !== null) {
+    return <ListRow {...rowProps} hasChevron onPress={() => router.push(`/entries/${entryId}`)} />;
+  }
+  return (
+    <ListRow
+      {...rowProps}
+      onDelete={onDelete}
+      control={
+        <IconButton
+          label={`Delete ${title}, ${origin}`}
+          icon="trash-outline"
+          variant="plain"
+          tone="neutral"
+          onPress={onDelete}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,47 @@
+/** The schemas of the forms that change a current reading. Their messages are shown to the owner. */
+import { z } from 'zod';
+
+import type { CalendarDate } from '../calendar-date';
+import { formatDate } from '../date-format';
+import { roundReading } from '../decimal';
+import { dateField, readingField } from '../records/fields';
+import type { Reading } from '../records/reading';
+
+export const readingFormSchema = z.object({ value: readingField });
+
+/** The input `value` is the distance to add to `currentValue`, and the output is the new total. */
+export function createAddedDistanceSchema(currentValue: number) {
+  return z.object({
+    value: readingField
+      .refine((distance) => distance > 0, 'Enter more than 0')
+      .transform((distance) => roundReading(currentValue + distance))
+      .pipe(readingField),
+  });
+}
+
+/** The replacement follows `lastReading` of the old meter, in both date and value. */
+export function createReplacementSchema(
+  lastReading: Pick<Reading, 'date' | 'value'>,
+  today: CalendarDate,
+) {
+  const earliestDate = lastReading.date < today ? lastReading.date : today;
+  return z
+    .object({
+      date: dateField
+        .refine((date) => date <= today, "The date can't be in the future")
+        .refine(
+          (date) => date >= earliestDate,
+          `The old meter was still in use on ${formatDate(earliestDate)}`,
+        ),
+      oldMeterValue: readingField.min(
+        lastReading.value,
+        "This can't be less than the last reading you saved",
+      ),
+      newMeterValue: readingField,
+      value: readingField,
+    })
+    .refine(({ value, newMeterValue }) => value >= newMeterValue, {
+      path: ['value'],
+      message: "This can't be less than the new meter's first reading",
+    });
+}

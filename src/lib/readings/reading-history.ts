@@ -1,0 +1,15 @@
+import type { Reading } from '../records/reading';
+
+export interface HistoryReading extends Reading {
+  /** The headline of the entry that carries the reading. */
+  entryHeadline: string | null;
+  isCurrent: boolean;
+}
+
+/** The position of the last reading of a page. */
+export type ReadingCursor = Pick<Reading, 'date' | 'sequence'>;
+
+export interface ReadingPage {
+  readings: HistoryReading[];
+  nextCursor: ReadingCursor | null;
+}

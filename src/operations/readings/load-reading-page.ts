@@ -1,0 +1,36 @@
+import type { SqlExecutor } from '@/db/database';
+import { listEntriesById, listReadingsBefore } from '@/db/repos/reading-history';
+import { findCurrentReading } from '@/db/repos/readings';
+import type { ReadingCursor, ReadingPage } from '@/lib/readings/reading-history';
+import { getEntryHeadline } from '@/lib/records/log-entry';
+import type { Meter } from '@/lib/units';
+
+const PAGE_SIZE = 50;
+
+/** Loads one page of a meter's history. The first page has the cursor null. */
+export async function loadReadingPage(
+  db: SqlExecutor,
+  selection: { coachId: string; meter: Meter },
+  cursor: ReadingCursor | null,
+): Promise<ReadingPage> {
+  const current = await findCurrentReading(db, selection.coachId, selection.meter);
+  const readings = await listReadingsBefore(db, selection, cursor, PAGE_SIZE);
+  const entries = await listEntriesById(
+    db,
+    readings.flatMap(({ entryId }) => entryId ?? []),
+  );
+  const headlines = new Map<string | null, string>(
+    entries.map((entry) => [entry.id, getEntryHeadline(entry)]),
+  );
+  const lastOfFullPage = readings[PAGE_SIZE - 1];
+  return {
+    readings: readings.map((reading) => ({
+      ...reading,
+      entryHeadline: headlines.get(reading.entryId) ?? null,
+      isCurrent: reading.sequence === current?.sequence,
+    })),
+    nextCursor: lastOfFullPage
+      ? { date: lastOfFullPage.date, sequence: lastOfFullPage.sequence }
+      : null,
+  };
+}
