@@ -1,0 +1,7 @@
+import { MoreScreen } from '@/components/more/more-screen';
+import { useSelectedCoach } from '@/hooks/use-selected-coach';
+
+export default function MoreRoute() {
+  const coach = useSelectedCoach();
+  return coach && <MoreScreen coachName={coach.name} />;
+}

@@ -1,0 +1,25 @@
+import { countIndivisibleCosts } from '@/db/repos/currency-relabel';
+import { countEntriesInCurrency } from '@/db/repos/log-entries';
+import { getSettings } from '@/db/repos/settings';
+import type { CurrencyChange } from '@/lib/currency-change';
+import { getCurrencyExponent } from '@/lib/money';
+
+import type { OperationContext } from './context';
+
+/** Resolves to what relabelling the entries as `toCurrency` would affect. Changes nothing. */
+export async function previewCurrencyChange(
+  { db }: OperationContext,
+  toCurrency: string,
+): Promise<CurrencyChange> {
+  const { currency: fromCurrency } = await getSettings(db);
+  const lostDecimalCount = getCurrencyExponent(fromCurrency) - getCurrencyExponent(toCurrency);
+  return {
+    fromCurrency,
+    toCurrency,
+    entryCount: await countEntriesInCurrency(db, fromCurrency),
+    roundedEntryCount:
+      lostDecimalCount > 0
+        ? await countIndivisibleCosts(db, fromCurrency, 10 ** lostDecimalCount)
+        : 0,
+  };
+}
