@@ -1,5 +1,7 @@
-import { Text } from 'react-native';
+import { DashboardScreen } from '@/components/dashboard/dashboard-screen';
+import { useSelectedCoach } from '@/hooks/use-selected-coach';
 
 export default function DashboardRoute() {
-  return <Text>Dashboard</Text>;
+  const coach = useSelectedCoach();
+  return coach && <DashboardScreen key={coach.id} coach={coach} />;
 }

@@ -1,0 +1,26 @@
+import { useState } from 'react';
+
+import { FormPlaceholder } from '@/components/entries/form-placeholder';
+import { EmptyState } from '@/components/ui/empty-state';
+import { Screen } from '@/components/ui/screen';
+import { useCurrentReadings } from '@/hooks/readings/use-current-readings';
+import { useCoaches } from '@/hooks/use-coaches';
+
+import { CoachForm } from './coach-form';
+
+export function EditCoachScreen({ id }: { id: string }) {
+  const coaches = useCoaches();
+  // Held in state so that the form stays on screen while it slides away after a deletion.
+  const [coach] = useState(coaches.find((candidate) => candidate.id === id));
+  const query = useCurrentReadings(id);
+
+  if (!coach) {
+    return (
+      <Screen title="Edit coach">
+        <EmptyState title="This coach isn't here" message="It may have been deleted." />
+      </Screen>
+    );
+  }
+  if (!query.data) return <FormPlaceholder title="Edit coach" query={query} />;
+  return <CoachForm saved={{ coach, readings: query.data }} />;
+}
