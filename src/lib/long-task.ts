@@ -1,6 +1,7 @@
 /** Progress, cancellation and yielding for work that takes longer than a frame. */
 
 const MAX_BLOCKING_MILLISECONDS = 32;
+const MAP_BATCH_SIZE = 100;
 
 export class TaskCancelledError extends Error {
   constructor() {
@@ -67,4 +68,17 @@ export async function processInBatches<Item>(
     await task.reportProgress(startIndex / items.length);
     await processBatch(items.slice(startIndex, startIndex + batchSize), startIndex);
   }
+}
+
+/** Like `Array.map`, with progress reports between batches of items. */
+export async function mapInBatches<Item, Result>(
+  task: LongTask,
+  items: readonly Item[],
+  mapItem: (item: Item) => Result,
+): Promise<Result[]> {
+  const results: Result[] = [];
+  await processInBatches(task, items, MAP_BATCH_SIZE, (batch) => {
+    results.push(...batch.map((item) => mapItem(item)));
+  });
+  return results;
 }
