@@ -1,0 +1,5 @@
+import { BackupScreen } from '@/components/backup/backup-screen';
+
+export default function BackupRoute() {
+  return <BackupScreen />;
+}

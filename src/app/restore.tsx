@@ -1,0 +1,5 @@
+import { RestoreScreen } from '@/components/backup/restore-screen';
+
+export default function RestoreRoute() {
+  return <RestoreScreen />;
+}

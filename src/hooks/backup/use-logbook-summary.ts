@@ -1,0 +1,7 @@
+import { getLogbookSummary } from '@/db/repos/backup';
+
+import { useLogbookQuery } from '../logbook/use-logbook-query';
+
+export function useLogbookSummary() {
+  return useLogbookQuery(['logbookSummary'], ({ db }) => getLogbookSummary(db));
+}

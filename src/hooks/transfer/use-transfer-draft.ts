@@ -1,0 +1,20 @@
+import { getTransferInventory } from '@/db/repos/transfer';
+import type { Coach } from '@/lib/records/coach';
+import { useTransferDraftStore } from '@/stores/transfer-draft';
+
+import { useLogbookQuery } from '../logbook/use-logbook-query';
+import { useCoaches } from '../use-coaches';
+import { useSelectedCoach } from '../use-selected-coach';
+
+/** Returns null only when there is no coach. */
+export function useTransferCoach(): Coach | null {
+  const coachId = useTransferDraftStore((draft) => draft.coachId);
+  const selectedCoach = useSelectedCoach();
+  return useCoaches().find(({ id }) => id === coachId) ?? selectedCoach;
+}
+
+export function useTransferInventory(coachId: string) {
+  return useLogbookQuery(['transferInventory', coachId], ({ db }) =>
+    getTransferInventory(db, coachId),
+  );
+}
