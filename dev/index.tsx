@@ -3,6 +3,7 @@ import './desktop/desktop.css';
 import './system-ui/system-ui.css';
 
 import { registerRootComponent } from 'expo';
+import { enableScreens } from 'react-native-screens';
 
 import { AppRoot } from '@/app-root';
 
@@ -13,6 +14,9 @@ import { SystemPrompt } from './system-ui/system-prompt';
 
 /** The width of the phone frame and the toolbar. */
 const MIN_DESKTOP_WIDTH = 780;
+
+// As on a phone, this hides inactive tabs. By default a browser keeps their controls focusable.
+enableScreens();
 
 function PhonePreview() {
   return (
