@@ -159,7 +159,7 @@ export function findRowNotice(values: RowValues, entry: LogEntryFields): string 
     return 'A volume on a row that isn’t fuel is left off.';
   }
   if (entry.fuelVolume !== null && inferVolumeUnit(values) === 'ukGal') {
-    return 'UK gallons are converted to litres.';
+    return 'UK gallons are converted to liters.';
   }
   if (values.title && entry.title === null) return 'A long title is kept in the notes.';
   return undefined;

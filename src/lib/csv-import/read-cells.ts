@@ -5,7 +5,7 @@ import { parseDateCell } from './cells/dates';
 import { parseNumberCell, splitNumberCell } from './cells/numbers';
 import { findDistanceUnit, findFlag, findVolumeUnit } from './cells/words';
 import type { Notation } from './detect-notation';
-import { FIELD_LABELS } from './fields';
+import { FIELD_LABELS } from './labels';
 import type { FlagField, ImportChoices, ImportField, NumberField, RowValues } from './types';
 
 const MAX_QUOTED_LENGTH = 40;

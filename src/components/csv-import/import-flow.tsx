@@ -1,0 +1,40 @@
+import { ProgressSheet } from '@/components/ui/progress-sheet';
+import { useCsvImport } from '@/hooks/csv-import/use-csv-import';
+import { useAndroidBack } from '@/hooks/use-android-back';
+import type { Coach } from '@/lib/records/coach';
+
+import { ColumnsStep } from './columns-step';
+import { FileStep } from './file-step';
+import { PreviewStep } from './preview-step';
+import { QuestionsStep } from './questions-step';
+import { ResultStep } from './result-step';
+import { UndoneStep } from './undone-step';
+
+interface ImportFlowProps {
+  coach: Coach;
+  onChangeCoach: (coachId: string) => void;
+}
+
+export function ImportFlow({ coach, onChangeCoach }: ImportFlowProps) {
+  const flow = useCsvImport(coach.id);
+  const { step, progress } = flow;
+  useAndroidBack(flow.hasPreviousStep && !progress.isOpen, flow.showPreviousStep);
+
+  return (
+    <>
+      {step.name === 'file' && <FileStep flow={flow} coach={coach} onChangeCoach={onChangeCoach} />}
+      {step.name === 'columns' && <ColumnsStep flow={flow} table={step.table} />}
+      {step.name === 'questions' && (
+        <QuestionsStep flow={flow} analysis={step.analysis} choices={step.choices} />
+      )}
+      {step.name === 'preview' && <PreviewStep flow={flow} coach={coach} plan={step.plan} />}
+      {step.name === 'result' && (
+        <ResultStep flow={flow} coach={coach} plan={step.plan} entryIds={step.entryIds} />
+      )}
+      {step.name === 'undone' && (
+        <UndoneStep flow={flow} coach={coach} entryCount={step.entryCount} />
+      )}
+      <ProgressSheet {...progress} message={flow.fileName ?? undefined} />
+    </>
+  );
+}

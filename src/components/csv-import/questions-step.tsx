@@ -1,0 +1,41 @@
+import { Button } from '@/components/ui/button';
+import { Text } from '@/components/ui/text';
+import type { CsvImportFlow } from '@/hooks/csv-import/use-csv-import';
+import { useFormat } from '@/hooks/use-format';
+import type { ImportAnalysis } from '@/lib/csv-import/analyze-source';
+import { describeQuestion } from '@/lib/csv-import/questions';
+import type { ImportChoices } from '@/lib/csv-import/types';
+
+import { QuestionGroup } from './question-group';
+import { StepScreen } from './step-screen';
+
+interface QuestionsStepProps {
+  flow: CsvImportFlow;
+  analysis: ImportAnalysis;
+  choices: ImportChoices;
+}
+
+export function QuestionsStep({ flow, analysis, choices }: QuestionsStepProps) {
+  const { locale } = useFormat();
+  return (
+    <StepScreen
+      flow={flow}
+      title="About this file"
+      footer={
+        <Button label="Preview import" onPress={() => void flow.confirmChoices(analysis, choices)} />
+      }
+    >
+      <Text color="textSecondary">Your answers apply only where the file doesn’t say.</Text>
+      {analysis.requiredInputs.map((input) => (
+        <QuestionGroup
+          key={input}
+          question={describeQuestion(input, analysis, locale)}
+          value={choices[input]}
+          onChange={(value) =>
+            flow.updateStep({ name: 'questions', analysis, choices: { ...choices, [input]: value } })
+          }
+        />
+      ))}
+    </StepScreen>
+  );
+}
