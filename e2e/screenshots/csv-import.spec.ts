@@ -20,7 +20,10 @@ test('spreadsheet import', async ({ app, page }) => {
   await expect(page.getByText('Your own spreadsheet')).toBeVisible();
   await app.captureScreen('import-history-start');
 
-  await app.pickFiles(getButton('Choose a CSV file'), createCsvFile('RV expenses.csv', SPREADSHEET));
+  await app.pickFiles(
+    getButton('Choose a CSV file'),
+    createCsvFile('RV expenses.csv', SPREADSHEET),
+  );
   await expect(page.getByRole('heading', { name: 'Match columns' })).toBeVisible();
   await app.captureScreen('import-history-columns');
 

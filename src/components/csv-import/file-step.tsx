@@ -10,9 +10,24 @@ import type { CsvImportFlow } from '@/hooks/csv-import/use-csv-import';
 import type { Coach } from '@/lib/records/coach';
 
 const SOURCES = [
-  { icon: 'grid', tone: 'campground', title: 'Your own spreadsheet', subtitle: 'Save it as “CSV UTF-8”' },
-  { icon: 'fuel-pump', tone: 'fuel', title: 'Fuelly, Fuelio or Drivvo', subtitle: 'Fuel, services and expenses' },
-  { icon: 'construct', tone: 'maintenance', title: 'LubeLogger', subtitle: 'Fuel and service records' },
+  {
+    icon: 'grid',
+    tone: 'campground',
+    title: 'Your own spreadsheet',
+    subtitle: 'Save it as “CSV UTF-8”',
+  },
+  {
+    icon: 'fuel-pump',
+    tone: 'fuel',
+    title: 'Fuelly, Fuelio or Drivvo',
+    subtitle: 'Fuel, services and expenses',
+  },
+  {
+    icon: 'construct',
+    tone: 'maintenance',
+    title: 'LubeLogger',
+    subtitle: 'Fuel and service records',
+  },
   { icon: 'coach', tone: 'primary', title: 'Coachmile', subtitle: 'A CSV export from Reports' },
 ] as const;
 

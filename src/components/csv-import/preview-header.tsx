@@ -37,7 +37,10 @@ export function PreviewHeader({ coach, plan }: { coach: Coach; plan: CsvImportPl
       ) : (
         <>
           <View style={styles.stack}>
-            <ImportHero caption={`${FORMAT_LABELS[plan.format]} into ${coach.name}`} summary={summary} />
+            <ImportHero
+              caption={`${FORMAT_LABELS[plan.format]} into ${coach.name}`}
+              summary={summary}
+            />
             {plan.readingIncreases
               .filter(({ isJump }) => isJump)
               .map((increase) => (

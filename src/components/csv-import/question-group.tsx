@@ -15,7 +15,11 @@ interface QuestionGroupProps {
   onChange: (value: string | null) => void;
 }
 
-export function QuestionGroup({ question: { title, options }, value, onChange }: QuestionGroupProps) {
+export function QuestionGroup({
+  question: { title, options },
+  value,
+  onChange,
+}: QuestionGroupProps) {
   const fitsSegments =
     options.length <= MAX_SEGMENT_COUNT && options.every(({ description }) => !description);
   return (

@@ -22,7 +22,10 @@ export function QuestionsStep({ flow, analysis, choices }: QuestionsStepProps) {
       flow={flow}
       title="About this file"
       footer={
-        <Button label="Preview import" onPress={() => void flow.confirmChoices(analysis, choices)} />
+        <Button
+          label="Preview import"
+          onPress={() => void flow.confirmChoices(analysis, choices)}
+        />
       }
     >
       <Text color="textSecondary">Your answers apply only where the file doesn’t say.</Text>
@@ -32,7 +35,11 @@ export function QuestionsStep({ flow, analysis, choices }: QuestionsStepProps) {
           question={describeQuestion(input, analysis, locale)}
           value={choices[input]}
           onChange={(value) =>
-            flow.updateStep({ name: 'questions', analysis, choices: { ...choices, [input]: value } })
+            flow.updateStep({
+              name: 'questions',
+              analysis,
+              choices: { ...choices, [input]: value },
+            })
           }
         />
       ))}

@@ -12,7 +12,9 @@ export function ReadingJumpBanner({ increase, unit }: ReadingJumpBannerProps) {
   const { formatReading } = useFormat();
   const { meter, previousValue, nextValue, lineNumber } = increase;
   const meterName = meter === 'odometer' ? 'the odometer' : 'the generator hours';
-  const [from, to] = [previousValue ?? 0, nextValue].map((value) => formatReading(value, meter, unit));
+  const [from, to] = [previousValue ?? 0, nextValue].map((value) =>
+    formatReading(value, meter, unit),
+  );
   return (
     <Banner
       tone="dueSoon"

@@ -51,7 +51,12 @@ export function ResultStep({ flow, coach, plan, entryIds }: ResultStepProps) {
       footer={
         <>
           <Button label="View the log" onPress={openLog} />
-          <Button label="Undo import" variant="tinted" icon="arrow-undo" onPress={() => void confirmUndo()} />
+          <Button
+            label="Undo import"
+            variant="tinted"
+            icon="arrow-undo"
+            onPress={() => void confirmUndo()}
+          />
         </>
       }
     >

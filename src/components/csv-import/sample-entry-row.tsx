@@ -11,7 +11,8 @@ export function SampleEntryRow({ entry, unit }: { entry: LogEntryFields; unit: D
   const { formatMoney, formatNumber, formatReading } = useFormat();
   const { icon, tone } = ENTRY_TYPE_APPEARANCE[entry.type];
   const volume =
-    entry.fuelVolume !== null && `${formatNumber(entry.fuelVolume, 3)}\u00A0${entry.fuelVolumeUnit}`;
+    entry.fuelVolume !== null &&
+    `${formatNumber(entry.fuelVolume, 3)}\u00A0${entry.fuelVolumeUnit}`;
   return (
     <ListRow
       icon={icon}
@@ -19,7 +20,9 @@ export function SampleEntryRow({ entry, unit }: { entry: LogEntryFields; unit: D
       title={getEntryRowTitle(entry)}
       subtitle={[formatDate(entry.date), volume].filter(Boolean).join(' · ')}
       value={formatMoney(entry)}
-      caption={entry.odometer === null ? undefined : formatReading(entry.odometer, 'odometer', unit)}
+      caption={
+        entry.odometer === null ? undefined : formatReading(entry.odometer, 'odometer', unit)
+      }
     />
   );
 }

@@ -27,12 +27,19 @@ function describeDateOrder(cell: string): ImportQuestion<'dateOrder'> {
   };
 }
 
-function describeDecimalSeparator(digits: string, locale: string): ImportQuestion<'decimalSeparator'> {
+function describeDecimalSeparator(
+  digits: string,
+  locale: string,
+): ImportQuestion<'decimalSeparator'> {
   const name = digits.includes(',') ? 'comma' : 'point';
   const createOption = (value: DecimalSeparator) => {
     const number = parseNumberCell({ digits, isNegative: false, mark: '' }, value) ?? 0;
     return digits.includes(value)
-      ? { value, label: `About ${formatNumber(number, locale)}`, description: `The ${name} marks decimals` }
+      ? {
+          value,
+          label: `About ${formatNumber(number, locale)}`,
+          description: `The ${name} marks decimals`,
+        }
       : { value, label: String(number), description: `The ${name} groups thousands` };
   };
   return { title: `Which number is ${digits}?`, options: [createOption('.'), createOption(',')] };
