@@ -128,7 +128,7 @@ export async function analyzeSource(
   const notation = resolveNotation(evidence, source);
   const vehicles = listVehicles(datedRows);
   if (vehicles.length > 1) missingInputs.add('vehicle');
-  if (notation.ambiguousDate) missingInputs.add('dateOrder');
+  if (notation.ambiguousDate || notation.hasConflictingDates) missingInputs.add('dateOrder');
   if (notation.ambiguousNumber) missingInputs.add('decimalSeparator');
 
   return {

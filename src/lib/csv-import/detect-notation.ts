@@ -24,6 +24,8 @@ export interface Notation {
   /** Null where the file does not decide. */
   dateOrder: DateOrder | null;
   decimalSeparators: Partial<Record<NumberField, DecimalSeparator>>;
+  /** Some dates exist only with the day first, and others only with the month first. */
+  hasConflictingDates: boolean;
   /** A cell that the owner must decide, or null. */
   ambiguousDate: string | null;
   ambiguousNumber: string | null;
@@ -95,5 +97,6 @@ export function resolveNotation(
 
   const dateOrder = decideNotation([...evidence.date.notations], defaults.dateOrder) ?? null;
   const ambiguousDate = dateOrder ? null : evidence.date.ambiguousCell;
-  return { dateOrder, decimalSeparators, ambiguousDate, ambiguousNumber };
+  const hasConflictingDates = evidence.date.notations.size > 1;
+  return { dateOrder, decimalSeparators, hasConflictingDates, ambiguousDate, ambiguousNumber };
 }

@@ -23,6 +23,7 @@ const PLACEHOLDER_FIELDS = new Set<ImportField>([
 /** What people and spreadsheets write for "no value", including the accounting format's `$ -`. */
 const PLACEHOLDER_PATTERN = /^([$€£]?\s*[-–—]+\s*€?|#?n\/?a|null|none|nan)$/i;
 
+export const TOTALS_ROW_REASON = 'It is a totals row.';
 const TOTALS_PATTERN = /^\s*((grand|sub)[ -]?)?(totals?|sum|average)\b/i;
 const NO_DATA_PATTERN = /^\s*(0+([.,]0+)?|no|false)?\s*$/i;
 
@@ -39,7 +40,6 @@ function readValues({ columns, defaults }: ImportTable, cells: string[]): RowVal
 /** Returns why the row is not a record of its table, or undefined. */
 function findStructureProblem({ header, columns }: ImportTable, row: CsvRow): string | undefined {
   const { cells } = row;
-  if (row.hasInvalidQuotes) return 'A quotation mark is out of place.';
   if (cells.slice(header.length).some((cell) => cell.trim() !== '')) {
     return 'It has more cells than there are columns, so its values may have shifted.';
   }
@@ -48,14 +48,15 @@ function findStructureProblem({ header, columns }: ImportTable, row: CsvRow): st
     return 'It repeats the column names.';
   }
   if (cells.some((cell) => TOTALS_PATTERN.test(cell)) && !isDateCell(dateCell)) {
-    return 'It is a totals row.';
+    return TOTALS_ROW_REASON;
   }
   if (dateCell !== '' && cells.join('').trim() === dateCell) return 'It has nothing but a date.';
   return undefined;
 }
 
 function mapRow(table: ImportTable, row: CsvRow): MappedRow {
-  const skipReason = table.defaults?.skipReason ?? findStructureProblem(table, row);
+  const skipReason =
+    row.skipReason ?? table.defaults?.skipReason ?? findStructureProblem(table, row);
   if (skipReason) return { row, values: { skipReason } };
   const values = readValues(table, row.cells);
   return { row, values: table.transformValues?.(values, row.cells) ?? values };

@@ -75,7 +75,8 @@ export function parseCsvRows(text: string, task: LongTask): Promise<CsvRow[]> {
           return abort(createOpenQuoteError(lineNumber));
         }
 
-        if (content.trim() !== '') rows.push({ lineNumber, cells, hasInvalidQuotes });
+        const skipReason = hasInvalidQuotes ? 'A quotation mark is out of place.' : undefined;
+        if (content.trim() !== '') rows.push({ lineNumber, cells, skipReason });
         if (rows.length > MAX_PARSED_ROW_COUNT) return abort(createRowLimitError(rows.length));
         lineNumber += lineCount;
 

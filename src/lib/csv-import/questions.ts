@@ -46,8 +46,15 @@ function describeDecimalSeparator(
 }
 
 const FIXED_QUESTIONS: {
-  [Input in 'entryType' | 'distanceUnit' | 'volumeUnit' | 'fuelKind']: ImportQuestion<Input>;
+  [Input in Exclude<ImportInput, 'vehicle' | 'decimalSeparator'>]: ImportQuestion<Input>;
 } = {
+  dateOrder: {
+    title: 'The dates are written both ways. Which way is right?',
+    options: [
+      { value: 'monthFirst', label: 'Month first' },
+      { value: 'dayFirst', label: 'Day first' },
+    ],
+  },
   entryType: {
     title: 'What is a row with no type or category?',
     options: ENTRY_TYPES.map((value) => ({ value, label: ENTRY_NAMES[value] })),
@@ -89,7 +96,9 @@ export function describeQuestion(
         })),
       };
     case 'dateOrder':
-      return describeDateOrder(notation.ambiguousDate ?? '');
+      return notation.ambiguousDate
+        ? describeDateOrder(notation.ambiguousDate)
+        : FIXED_QUESTIONS.dateOrder;
     case 'decimalSeparator':
       return describeDecimalSeparator(notation.ambiguousNumber ?? '', locale);
     default:

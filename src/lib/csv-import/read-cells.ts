@@ -10,10 +10,15 @@ import type { FlagField, ImportChoices, ImportField, NumberField, RowValues } fr
 
 const MAX_QUOTED_LENGTH = 40;
 
+/** `$/gal` becomes `$`. */
+function removePerUnit(mark: string): string {
+  return mark.replace(/\s*\/.*/, '');
+}
+
 /** Anything else beside a number, such as the `k` of `48k`, could change its value. */
 const MARK_VALIDATORS: Record<NumberField, (mark: string) => unknown> = {
   cost: isCurrencyMark,
-  fuelUnitPrice: (mark) => isCurrencyMark(mark.replace(/\s*\/.*/, '') || '$'),
+  fuelUnitPrice: (mark) => removePerUnit(mark) === '' || isCurrencyMark(removePerUnit(mark)),
   odometer: findDistanceUnit,
   fuelVolume: findVolumeUnit,
   genHours: (mark) => /^(h|hrs?|hours?)$/i.test(mark),
@@ -81,5 +86,6 @@ export function readFlag(values: RowValues, field: FlagField): boolean | null {
 /** A sign beside the cost decides, unless the row or its header names a currency that uses it. */
 export function readCurrency(values: RowValues, defaultCurrency: string): string {
   const namedCurrency = resolveCurrency(values.currency, defaultCurrency);
-  return resolveCurrency(splitNumberCell(values.cost ?? '')?.mark, namedCurrency);
+  const mark = splitNumberCell(values.cost ?? values.fuelUnitPrice ?? '')?.mark;
+  return resolveCurrency(mark && removePerUnit(mark), namedCurrency);
 }

@@ -8,7 +8,8 @@ export interface CsvRow {
   /** The line of the file on which the row starts, from 1. */
   lineNumber: number;
   cells: string[];
-  hasInvalidQuotes: boolean;
+  /** Why the row is not a record of its table, whatever its columns mean. */
+  skipReason?: string;
 }
 
 export const NUMBER_FIELDS = [

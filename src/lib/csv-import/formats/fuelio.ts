@@ -57,7 +57,10 @@ function describeLog(table: CsvTable, readVehicle: VehicleReader): ImportTable {
     fuelKind: findFuelKind(typeCode),
   });
   const firstTank = describeTank(readVehicle('fuelunit'), readVehicle('tank1type'));
-  firstTank.volumeUnit = headerUnits.volumeUnit ?? firstTank.volumeUnit;
+  // A header that says only "gallons" does not overrule the vehicle's UK gallons.
+  if (headerUnits.volumeUnit && firstTank.volumeUnit !== 'ukGal') {
+    firstTank.volumeUnit = headerUnits.volumeUnit;
+  }
   firstTank.hasVolume &&= findColumnIndex(header, /^fuel(kg|kwh|gge)/) === -1;
   const secondTank = describeTank(readVehicle('fuelunittank2'), readVehicle('tank2type'));
 

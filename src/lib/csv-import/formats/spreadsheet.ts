@@ -1,37 +1,15 @@
 import { isDateCell } from '../cells/dates';
 import { parseNumberCell, splitNumberCell } from '../cells/numbers';
-import { countKnownHeaders, guessColumns } from '../guess-columns';
-import { HEADER_SEARCH_ROW_COUNT, readHeaderUnits, toHeaderKey, type CsvTable } from '../headers';
-import type { ColumnMapping, CsvRow, ImportSource } from '../types';
+import { guessColumns } from '../guess-columns';
+import { readHeaderUnits, toHeaderKey, type CsvTable } from '../headers';
+import { TOTALS_ROW_REASON } from '../map-rows';
+import type { ColumnMapping, CsvRow, ImportSource, RowValues } from '../types';
+import { findSpreadsheetTable } from './spreadsheet-table';
 
 const SAMPLE_ROW_COUNT = 50;
 
 /** No fill-up costs this little, and no gallon or litre costs more. */
 const MAX_TYPICAL_UNIT_PRICE = 10;
-
-function countFilledCells({ cells }: CsvRow): number {
-  return cells.filter((cell) => cell.trim() !== '').length;
-}
-
-function findHighestScoreIndex(rows: CsvRow[], getScore: (row: CsvRow) => number): number {
-  const scores = rows.map(getScore);
-  return scores.indexOf(Math.max(...scores));
-}
-
-/** The header has the most usual names. Where none are usual, it is the first of the fullest rows. */
-function findSpreadsheetTable(rows: CsvRow[]): CsvTable {
-  const topRows = rows.slice(0, HEADER_SEARCH_ROW_COUNT);
-  const hasDate = ({ cells }: CsvRow) => cells.some(isDateCell);
-  const scoreNames = (row: CsvRow) => (hasDate(row) ? 0 : countKnownHeaders(row.cells));
-  const hasUsualNames = topRows.some((row) => scoreNames(row) >= 2);
-  const index = findHighestScoreIndex(topRows, hasUsualNames ? scoreNames : countFilledCells);
-  const headerRow = rows[index];
-  if (headerRow && !hasDate(headerRow)) {
-    return { header: headerRow.cells, rows: rows.slice(index + 1) };
-  }
-  const columnCount = Math.max(...topRows.map(({ cells }) => cells.length));
-  return { header: Array<string>(columnCount).fill(''), rows };
-}
 
 /** Returns the filled cells of a column in the first rows. */
 export function sampleColumn({ rows }: CsvTable, columnIndex: number): string[] {
@@ -74,13 +52,28 @@ function guessTableColumns(table: CsvTable): ColumnMapping {
   return isUnitPrice ? { fuelUnitPrice: cost, ...otherColumns } : columns;
 }
 
+/** A subtotal can have a date. The vendor is exempt, since Total is also a brand of fuel. */
+function skipDatedTotals(values: RowValues): RowValues {
+  const labels = [values.type, values.category, values.title];
+  const isTotal = labels.some((label) => /^(grand |monthly |sub-?)?totals?:?$/i.test(label ?? ''));
+  return isTotal ? { skipReason: TOTALS_ROW_REASON } : values;
+}
+
 export function describeSpreadsheet(
   { header, rows }: CsvTable,
   columns: ColumnMapping,
 ): ImportSource {
   return {
     format: 'spreadsheet',
-    tables: [{ header, rows, columns, defaults: readHeaderUnits(header, columns) }],
+    tables: [
+      {
+        header,
+        rows,
+        columns,
+        defaults: readHeaderUnits(header, columns),
+        transformValues: skipDatedTotals,
+      },
+    ],
   };
 }
 
