@@ -55,3 +55,14 @@ test('keeps the contents of a form whose save fails', async ({ app, page }) => {
   await expect(page.getByText("This couldn't be saved.")).toBeVisible();
   await expect(page.getByRole('textbox', { name: 'Cost' })).toHaveValue('14.50');
 });
+
+test('shows a new entry on returning to a Log that has more pages', async ({ app, page }) => {
+  await app.open({ hasSampleData: true, path: '/log', today: TODAY });
+
+  await page.getByRole('button', { name: 'Add entry' }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Expense' }).click();
+  await page.getByRole('textbox', { name: 'Title' }).fill('Ferry crossing');
+  await page.getByRole('button', { name: 'Save', exact: true }).click();
+
+  await expect(page.getByRole('button', { name: /^Ferry crossing/ })).toBeVisible();
+});

@@ -123,3 +123,20 @@ test('a long name, a large cost and a flagged odometer', async ({ app, page }) =
   await expect(page.getByText('Check odometer', { exact: true })).toBeVisible();
   await app.captureScreen('log-long-content');
 });
+
+test('a scanned receipt', async ({ app, page }) => {
+  await app.open(SAMPLE_LOG);
+  await openNewEntry(page, 'Scan a receipt');
+  await getButton(page, 'Take photo').click();
+  await getButton(page, 'Use photo').click();
+  await expect(getButton(page, 'Use these values')).toBeVisible({ timeout: 60_000 });
+  await app.captureScreen('entry-scan-proposal');
+
+  await getButton(page, 'Use these values').click();
+  await expect(getField(page, 'Volume')).toBeVisible();
+  await app.captureScreen('entry-scan-applied');
+
+  await app.relaunch('/entries/deleted');
+  await expect(page.getByText('This entry was deleted')).toBeVisible();
+  await app.captureScreen('entry-not-found');
+});

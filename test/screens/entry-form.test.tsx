@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { findLogEntry, listLogEntries } from '@/db/repos/log-entries';
 import { deleteServiceItem } from '@/db/repos/service-items';
 import { buildCompletion, buildEntry, buildFuelEntry } from '@test/builders';
+import { buildPhotoBytes } from '@test/fakes/fake-images';
 import { renderApp } from '@test/render-app';
 import {
   addCoach,
@@ -158,6 +159,37 @@ describe('a new entry', () => {
       { type: 'expense', date: '2026-03-02', costMinor: 1_450 },
       { type: 'expense', date: '2026-03-02', costMinor: 0 },
     ]);
+  });
+});
+
+describe('a scanned receipt', () => {
+  const PUMP_RECEIPT =
+    'DESERT TRAVEL PLAZA\n01/08/2027\nDIESEL\nGALLONS  40.000\nPRICE/GAL  $4.250\nTOTAL  $170.00';
+
+  async function scanPumpReceipt() {
+    const coach = await createCoach();
+    const { camera, device } = coach.context.services;
+    camera.photoUris.push(device.writeTemporaryFile(buildPhotoBytes(PUMP_RECEIPT)));
+    await coach.openUrl('/entries/new?scan=1');
+    await pressButton('Take photo');
+    await pressButton('Use photo');
+    return coach;
+  }
+
+  it('becomes a fuel stop with one tap', async () => {
+    const { listEntries } = await scanPumpReceipt();
+    await pressButton('Use these values');
+    await pressButton('Save');
+    expect(await listEntries()).toMatchObject([
+      { type: 'fuel', date: '2027-01-08', fuelVolume: 40, costMinor: 17_000, attachmentCount: 1 },
+    ]);
+  });
+
+  it('leaves a typed cost', async () => {
+    await scanPumpReceipt();
+    await typeInto('Cost', '165');
+    await pressButton('Use these values');
+    expect(screen.getByLabelText('Cost')).toHaveDisplayValue('165');
   });
 });
 

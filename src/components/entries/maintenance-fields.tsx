@@ -20,7 +20,7 @@ export function MaintenanceFields(props: EntryFieldsProps) {
           control={props.control}
           name="title"
           label="Title"
-          placeholder="Repairs or other work done"
+          placeholder="Other work done"
         />
         <DateCategoryRow {...props} />
         {hasGenerator ? (

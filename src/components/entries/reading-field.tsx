@@ -11,10 +11,11 @@ export function ReadingField({
   context,
   type,
   schedule,
+  storedEntry,
   meter,
 }: EntryFieldsProps & { meter: Meter }) {
   const isTowVehicle = getEntryMeter(schedule.coach, { type }, meter) === 'towOdometer';
-  const current = isTowVehicle ? null : schedule.readings[meter];
+  const current = isTowVehicle || storedEntry ? null : schedule.readings[meter];
   return (
     <NumberField
       control={control}

@@ -46,7 +46,7 @@ export function EntryRow({ entry, fill, coach, onDelete }: EntryRowProps) {
       icon={icon}
       tone={tone}
       title={title}
-      subtitle={subtitleParts.filter(Boolean).join(' · ')}
+      subtitle={subtitleParts.filter(Boolean).join('\u00A0· ')}
       value={cost}
       caption={<AttachmentCount count={attachmentCount} />}
       footer={flags.length > 0 && <EntryBadges flags={flags} />}

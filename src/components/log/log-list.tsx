@@ -25,7 +25,7 @@ interface LogListProps {
 }
 
 export function LogList({ coach, filter, emptyState }: LogListProps) {
-  const { data, isError, isFetching, hasNextPage, fetchNextPage, refetch } = useLogPages(
+  const { data, isError, isEnabled, isFetching, hasNextPage, fetchNextPage, refetch } = useLogPages(
     coach,
     filter,
   );
@@ -49,8 +49,8 @@ export function LogList({ coach, filter, emptyState }: LogListProps) {
   }
 
   function loadNextPage() {
-    // Fetching a page would cancel the reload that follows a write.
-    if (hasNextPage && !isFetching) void fetchNextPage();
+    // A fetched page marks all pages fresh, which would skip a pending or running reload after a write.
+    if (hasNextPage && isEnabled && !isFetching) void fetchNextPage();
   }
 
   function renderItem({ item }: ListRenderItemInfo<LogItem>) {
