@@ -1,7 +1,7 @@
 import { Button } from '@/components/ui/button';
 import { Note } from '@/components/ui/note';
 import { RowGroup } from '@/components/ui/row-group';
-import { Text } from '@/components/ui/text';
+import { SectionHeader } from '@/components/ui/section-header';
 import type { CsvImportFlow } from '@/hooks/csv-import/use-csv-import';
 import { assignColumn } from '@/lib/csv-import/column-mapping';
 import { sampleColumn } from '@/lib/csv-import/formats/spreadsheet';
@@ -36,7 +36,7 @@ export function ColumnsStep({ flow, table }: { flow: CsvImportFlow; table: Impor
         </>
       }
     >
-      <Text color="textSecondary">Check what each column holds. Tap one to change it.</Text>
+      <SectionHeader title="Tap a column to change it" />
       <RowGroup>
         {columnIndexes.map((index) => (
           <ColumnRow

@@ -40,13 +40,10 @@ interface FileStepProps {
 export function FileStep({ flow, coach, onChangeCoach }: FileStepProps) {
   return (
     <Screen
+      // A new error remounts the screen, which scrolls it up to the banner.
+      key={flow.errorMessage}
       title="Import history"
       subtitle="Bring your records in from a CSV file"
-      toolbar={
-        flow.errorMessage !== null && (
-          <Banner tone="overdue" title={flow.fileName ?? undefined} message={flow.errorMessage} />
-        )
-      }
       footer={
         <>
           <Note icon="eye" text="You’ll see a preview before anything is added." />
@@ -54,6 +51,9 @@ export function FileStep({ flow, coach, onChangeCoach }: FileStepProps) {
         </>
       }
     >
+      {flow.errorMessage !== null && (
+        <Banner tone="overdue" title={flow.fileName ?? undefined} message={flow.errorMessage} />
+      )}
       <SectionHeader title="Import into" />
       <CoachPicker coach={coach} onSelect={onChangeCoach} />
       <SectionHeader title="Works with" />

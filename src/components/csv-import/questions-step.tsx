@@ -1,5 +1,5 @@
 import { Button } from '@/components/ui/button';
-import { Text } from '@/components/ui/text';
+import { Note } from '@/components/ui/note';
 import type { CsvImportFlow } from '@/hooks/csv-import/use-csv-import';
 import { useFormat } from '@/hooks/use-format';
 import type { ImportAnalysis } from '@/lib/csv-import/analyze-source';
@@ -22,13 +22,15 @@ export function QuestionsStep({ flow, analysis, choices }: QuestionsStepProps) {
       flow={flow}
       title="About this file"
       footer={
-        <Button
-          label="Preview import"
-          onPress={() => void flow.confirmChoices(analysis, choices)}
-        />
+        <>
+          <Note text="Answers apply only where the file doesn’t say." />
+          <Button
+            label="Preview import"
+            onPress={() => void flow.confirmChoices(analysis, choices)}
+          />
+        </>
       }
     >
-      <Text color="textSecondary">Your answers apply only where the file doesn’t say.</Text>
       {analysis.requiredInputs.map((input) => (
         <QuestionGroup
           key={input}
