@@ -1,5 +1,6 @@
 import type { OperationContext } from '@/operations/context';
 
+import { addSampleAttachments } from './attachments';
 import { addSampleCoach } from './sample-coach';
 import { addSampleService } from './service';
 import { addSampleTravel } from './travel';
@@ -9,4 +10,5 @@ export async function loadSampleData(context: OperationContext): Promise<void> {
   const coach = await addSampleCoach(context);
   await addSampleService(coach);
   await addSampleTravel(coach);
+  await addSampleAttachments(coach);
 }

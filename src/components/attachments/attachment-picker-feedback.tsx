@@ -31,13 +31,15 @@ export function AttachmentPickerFeedback({
           />
         </Overlay>
       )}
-      {/* It blocks the form, which could otherwise be saved without the file. */}
-      {progress !== null && !isCameraOpen && (
+      {/* Progress blocks the form, which could otherwise be saved without the file. */}
+      {progress?.fileCount === 1 && !isCameraOpen && (
+        <ProgressSheet title="Adding the file" fraction={null} />
+      )}
+      {progress !== null && progress.fileCount > 1 && (
         <ProgressSheet
-          title={
-            progress.fileCount === 1 ? 'Adding the file' : `Adding ${progress.fileCount} files`
-          }
-          fraction={progress.fileCount === 1 ? null : progress.index / progress.fileCount}
+          title={`Adding ${progress.fileCount} files`}
+          fraction={progress.fraction}
+          onCancel={progress.cancel}
         />
       )}
     </>

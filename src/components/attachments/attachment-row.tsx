@@ -17,7 +17,7 @@ import { RenameForm, type RenameHandler } from './rename-form';
 
 const OPTIONS = [
   { value: 'share', label: 'Share', icon: 'share-outline' },
-  { value: 'rename', label: 'Rename', icon: 'pencil-outline' },
+  { value: 'rename', label: 'Rename', icon: 'create-outline' },
   { value: 'remove', label: 'Remove', icon: 'trash-outline', tone: 'overdue' },
 ] as const;
 

@@ -59,7 +59,7 @@ export function AttachmentViewer({
         />
       )}
       {onRename && (
-        <MediaButton label="Rename" icon="pencil-outline" onPress={() => setIsRenaming(true)} />
+        <MediaButton label="Rename" icon="create-outline" onPress={() => setIsRenaming(true)} />
       )}
       {onRemove && (
         <MediaButton label="Remove" icon="trash-outline" onPress={() => void confirmAndRemove()} />

@@ -34,7 +34,7 @@ export function DocumentsScreen({ coach }: { coach: Coach }) {
     <EmptyState
       illustration="documents"
       title="No documents yet"
-      message="Keep the manuals, warranty, registration and insurance here, ready without a signal."
+      message="Keep your manuals, warranty, registration and insurance here."
       action={{ label: 'Add a document', icon: 'add', onPress: chooseSource }}
     />
   );

@@ -16,25 +16,27 @@ const PHOTO_HEIGHT = 58;
 
 function describeParent({ parentType, parentId, parentName, parentEntry }: AttachmentResult): {
   name: string | null;
-  details: (string | null)[];
+  kind: string;
+  detail: string | null;
   href: Href;
 } {
   if (parentEntry) {
     return {
       name: getEntryHeadline(parentEntry),
-      details: [ENTRY_TYPE_APPEARANCE[parentEntry.type].label, formatDate(parentEntry.date)],
+      kind: ENTRY_TYPE_APPEARANCE[parentEntry.type].label,
+      detail: formatDate(parentEntry.date),
       href: `/entries/${parentId}`,
     };
   }
   return parentType === 'contact'
-    ? { name: parentName, details: ['Contact'], href: `/contacts/${parentId}` }
-    : { name: null, details: ['Documents', parentName], href: `/documents?coachId=${parentId}` };
+    ? { name: parentName, kind: 'Contact', detail: null, href: `/contacts/${parentId}` }
+    : { name: null, kind: 'Documents', detail: parentName, href: `/documents?coachId=${parentId}` };
 }
 
 /** The title is the file's name where that matches, and otherwise the record that it belongs to. */
 export function AttachmentResultRow({ result }: { result: AttachmentResult }) {
   const coachLabel = useCoachLabel(result.parentEntry?.coachId);
-  const { name, details, href } = describeParent(result);
+  const { name, kind, detail, href } = describeParent(result);
   const showsFileName = hasMatch(result.fileName) || name === null;
   const height = isImage(result) ? PHOTO_HEIGHT : sizes.tile;
   return (
@@ -42,7 +44,7 @@ export function AttachmentResultRow({ result }: { result: AttachmentResult }) {
       leading={<AttachmentThumbnail attachment={result} width={sizes.tile} height={height} />}
       title={showsFileName ? result.fileName : name}
       excerpt={hasMatch(result.excerpt) ? result.excerpt : null}
-      details={[showsFileName ? name : null, ...details, coachLabel]}
+      details={[showsFileName ? (name ?? kind) : kind, detail, coachLabel]}
       href={href}
     />
   );

@@ -1,10 +1,10 @@
 import { router, type Href } from 'expo-router';
 import type { ReactNode } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import type { IconName } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';
-import type { Tone } from '@/constants/theme';
+import { spacing, type Tone } from '@/constants/theme';
 import { removeMarkers, type MarkedText } from '@/lib/search/marked-text';
 
 import { HighlightedText } from './highlighted-text';
@@ -33,11 +33,11 @@ export function ResultRow({ title, excerpt, details, value, href, ...rowProps }:
       {...rowProps}
       label={removeMarkers([title, excerpt, detail, value].filter(Boolean).join(', '))}
       title={<HighlightedText text={title} isTitle />}
-      subtitle={
-        <>
+      footer={
+        <View style={styles.lines}>
           {excerpt !== null && <HighlightedText text={excerpt} />}
           {detail !== '' && <HighlightedText text={detail} />}
-        </>
+        </View>
       }
       value={value}
       hasChevron={value === undefined}
@@ -45,3 +45,6 @@ export function ResultRow({ title, excerpt, details, value, href, ...rowProps }:
     />
   );
 }
+
+// As a footer the lines also span the amount's column. The margin cancels the footer's gap.
+const styles = StyleSheet.create({ lines: { marginTop: -spacing.sm } });

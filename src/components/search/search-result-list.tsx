@@ -76,7 +76,7 @@ export function SearchResultList({
       <EmptyState
         illustration="search"
         title="Find anything"
-        message="Search the entries of every coach, and the words inside your receipts and documents."
+        message="Search every coach's entries, and the words inside your receipts."
       />
     ) : (
       <EmptyState

@@ -2,6 +2,7 @@ import { useRef, useState } from 'react';
 
 import { useServices } from '@/context/services';
 import { useErrorMessage } from '@/hooks/use-error-message';
+import { useLongTask } from '@/hooks/use-long-task';
 import type { AttachmentDraft } from '@/lib/records/attachment';
 import type { PickedFile } from '@/services/types';
 
@@ -29,7 +30,8 @@ export function useAttachmentPicker({ allowsMultiple, onAdd }: AttachmentPickerO
   const requestCameraAccess = useCameraAccess();
   const getErrorMessage = useErrorMessage();
   const [isCameraOpen, setIsCameraOpen] = useState(false);
-  const [progress, setProgress] = useState<{ index: number; fileCount: number } | null>(null);
+  const { isRunning, fraction, runTask, cancel } = useLongTask();
+  const [fileCount, setFileCount] = useState(0);
   const [problem, setProblem] = useState<PickerProblem | null>(null);
   // A system picker rejects a second request while it is open, as after a double tap.
   const isPickingRef = useRef(false);
@@ -45,15 +47,18 @@ export function useAttachmentPicker({ allowsMultiple, onAdd }: AttachmentPickerO
     }
   }
 
-  /** A file that fails does not stop the ones after it. */
+  /** A file that fails does not stop the ones after it. Cancelling keeps the ones before. */
   async function addFiles(files: PickedFile[]) {
+    if (files.length === 0) return;
     const messages: string[] = [];
-    for (const [index, file] of files.entries()) {
-      setProgress({ index, fileCount: files.length });
-      const message = await addFile(file);
-      if (message !== null) messages.push(message);
-    }
-    setProgress(null);
+    setFileCount(files.length);
+    await runTask(async (task) => {
+      for (const [index, file] of files.entries()) {
+        task.setProgress(index / files.length);
+        const message = await addFile(file);
+        if (message !== null) messages.push(message);
+      }
+    });
     if (messages.length > 0) setProblem({ kind: 'failure', message: messages.join('\n') });
   }
 
@@ -96,7 +101,7 @@ export function useAttachmentPicker({ allowsMultiple, onAdd }: AttachmentPickerO
 
   return {
     isCameraOpen,
-    progress,
+    progress: isRunning ? { fileCount, fraction, cancel } : null,
     problem,
     openSource,
     addCameraPhoto,

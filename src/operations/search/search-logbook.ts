@@ -15,7 +15,7 @@ import {
 import type { OperationContext } from '../context';
 
 /** Short, so that the sections below the first are within reach. */
-const FIRST_PAGE_SIZE = 8;
+const FIRST_PAGE_SIZE = 5;
 const PAGE_SIZE = 40;
 
 const SOURCES = {
