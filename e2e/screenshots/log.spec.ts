@@ -140,3 +140,32 @@ test('a scanned receipt', async ({ app, page }) => {
   await expect(page.getByText('This entry was deleted')).toBeVisible();
   await app.captureScreen('entry-not-found');
 });
+
+test("a new trailer's empty log and first fill", async ({ app, page }) => {
+  await app.open({ path: '/coaches/new', today: SAMPLE_LOG.today });
+  await getField(page, 'Name').fill('Pebble');
+  await page.getByRole('switch', { name: "It's towed" }).click();
+  await getField(page, 'Miles towed').fill('11,500');
+  await getField(page, 'Generator hours').fill('0');
+  await getButton(page, 'Save').click();
+  await page.getByRole('tab', { name: 'Log' }).click();
+  await expect(page.getByText('Nothing logged yet')).toBeVisible();
+  await app.captureScreen('log-empty');
+
+  await openNewEntry(page, 'Fuel');
+  await expect(getField(page, 'Tow vehicle odometer')).toBeVisible();
+  await app.captureScreen('entry-fuel-trailer');
+});
+
+test('Mark done', async ({ app, page }) => {
+  await app.open({ ...SAMPLE_LOG, path: '/' });
+  await getButton(page, /^Generator oil and filter/).click();
+  await getButton(page, 'Mark done').click();
+  await expect(getField(page, 'Odometer')).toHaveValue('48,260');
+  await app.captureScreen('entry-mark-done');
+
+  await app.pickDate(getButton(page, /^Date, /), '2027-01-04');
+  await getButton(page, 'Save').click();
+  await expect(page.getByText('Enter this reading to set the next service')).toBeVisible();
+  await app.captureScreen('entry-mark-done-past');
+});

@@ -1,4 +1,5 @@
 import { Redirect, useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
 
 import { NewEntryScreen } from '@/components/entries/new-entry-screen';
 import { useSelectedCoach } from '@/hooks/use-selected-coach';
@@ -6,7 +7,8 @@ import { ENTRY_TYPES } from '@/lib/records/log-entry';
 
 export default function NewEntryRoute() {
   const params = useLocalSearchParams<{ type?: string; serviceItemId?: string; scan?: string }>();
-  const coach = useSelectedCoach();
+  // A tapped notification can select another coach while this form is open.
+  const [coach] = useState(useSelectedCoach());
   if (!coach) return <Redirect href="/welcome" />;
   return (
     <NewEntryScreen

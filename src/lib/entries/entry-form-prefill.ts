@@ -53,6 +53,7 @@ export function prefillCompletion(
 }
 
 function setPrefilled(values: EntryFormValues, name: EntryFieldName, isPrefilled: boolean) {
+  if (values.prefilledFields.includes(name) === isPrefilled) return values;
   const otherFields = values.prefilledFields.filter((field) => field !== name);
   return { ...values, prefilledFields: isPrefilled ? [...otherFields, name] : otherFields };
 }
