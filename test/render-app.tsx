@@ -1,4 +1,4 @@
-import { cleanup } from '@testing-library/react-native';
+import { cleanupAsync } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import type { ComponentType, ReactNode } from 'react';
 
@@ -26,7 +26,7 @@ export async function renderApp({
   url = '/',
   extraRoutes = {},
 }: RenderAppOptions = {}) {
-  cleanup();
+  await cleanupAsync();
   resetStores();
 
   function Wrapper({ children }: { children: ReactNode }) {
