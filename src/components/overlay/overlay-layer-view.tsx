@@ -8,6 +8,7 @@ import { timings } from '@/constants/motion';
 import { sizes, spacing } from '@/constants/theme';
 import { OverlayDispatchContext, type OverlayLayer } from '@/context/overlay';
 import { useAndroidBack } from '@/hooks/use-android-back';
+import { useIsForeground } from '@/hooks/use-app-state';
 import { useTheme } from '@/hooks/use-theme';
 
 interface OverlayLayerViewProps {
@@ -22,6 +23,7 @@ export function OverlayLayerView({ layer, isTopLayer }: OverlayLayerViewProps) {
   const insets = useSafeAreaInsets();
   const dispatch = useContext(OverlayDispatchContext);
   const progress = useSharedValue(0);
+  const isForeground = useIsForeground();
 
   useAndroidBack(isTopLayer, () => onDismiss?.());
 
@@ -31,9 +33,12 @@ export function OverlayLayerView({ layer, isTopLayer }: OverlayLayerViewProps) {
 
   useEffect(() => {
     if (isOpen) return;
-    const timeoutId = setTimeout(() => dispatch({ type: 'remove', id }), timings.exit.duration);
+    const removeLayer = () => dispatch({ type: 'remove', id });
+    // An exit animation would leave a closed wallet photo in the app switcher's snapshot.
+    if (!isForeground) return removeLayer();
+    const timeoutId = setTimeout(removeLayer, timings.exit.duration);
     return () => clearTimeout(timeoutId);
-  }, [dispatch, id, isOpen]);
+  }, [dispatch, id, isOpen, isForeground]);
 
   const scrimStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
   const panelStyle = useAnimatedStyle(() =>

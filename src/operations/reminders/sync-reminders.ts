@@ -1,6 +1,8 @@
 import { listCoaches } from '@/db/repos/coaches';
 import { setNotifiedStatus } from '@/db/repos/service-items';
 import { getSettings } from '@/db/repos/settings';
+import { listExpiringWalletItems } from '@/db/repos/wallet-items';
+import { planExpiryReminders } from '@/lib/reminders/expiry-reminders';
 import {
   getReminderInstant,
   selectUpcomingReminders,
@@ -72,7 +74,11 @@ async function rebuildReminders(context: OperationContext) {
     return;
   }
   await notifyWorsenings(context, schedules);
-  await replaceSchedule(context, schedules.flatMap(planServiceReminders));
+  const walletItems = await listExpiringWalletItems(context.db, getToday(context));
+  await replaceSchedule(context, [
+    ...schedules.flatMap(planServiceReminders),
+    ...walletItems.flatMap(planExpiryReminders),
+  ]);
 }
 
 /** Runs on launch, on foreground and after every write. It logs failures and never rejects. */

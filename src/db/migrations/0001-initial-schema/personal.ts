@@ -20,8 +20,11 @@ CREATE TABLE contacts (
   website TEXT,
   metPlace TEXT,
   metDate TEXT,
-  notes TEXT NOT NULL
+  notes TEXT NOT NULL,
+  -- The name without case or accents. SQLite's collations would sort Élise after Zoe.
+  sortName TEXT NOT NULL DEFAULT ''
 ) STRICT;
+CREATE INDEX contacts_by_name ON contacts (sortName);
 
 CREATE TRIGGER delete_wallet_attachments AFTER DELETE ON wallet_items BEGIN
   DELETE FROM attachments WHERE parentType = 'wallet' AND parentId = OLD.id;

@@ -1,0 +1,5 @@
+import { ContactsScreen } from '@/components/contacts/contacts-screen';
+
+export default function ContactsRoute() {
+  return <ContactsScreen />;
+}

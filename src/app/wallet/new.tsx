@@ -1,0 +1,5 @@
+import { WalletForm } from '@/components/wallet/wallet-form';
+
+export default function NewWalletItemRoute() {
+  return <WalletForm />;
+}

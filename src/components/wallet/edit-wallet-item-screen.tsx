@@ -1,0 +1,13 @@
+import { PendingScreen } from '@/components/service/pending-screen';
+import { useInitialRecord } from '@/hooks/logbook/use-initial-record';
+import { useWalletItem } from '@/hooks/wallet/use-wallet-items';
+
+import { LockableWalletForm } from './lockable-wallet-form';
+import { MissingWalletItemScreen } from './missing-wallet-item-screen';
+
+export function EditWalletItemScreen({ id }: { id: string }) {
+  const query = useWalletItem(id);
+  const item = useInitialRecord(query);
+  if (item === undefined) return <PendingScreen title="Edit" query={query} />;
+  return item ? <LockableWalletForm item={item} /> : <MissingWalletItemScreen />;
+}
