@@ -5,9 +5,11 @@ import { ATTACHMENTS_DIRECTORY } from '@/constants/storage';
 
 import { archivedAttachmentSchema } from '../archive/attachment-schema';
 import { coachFieldsSchema } from '../records/coach';
+import { contactFieldsSchema } from '../records/contact';
 import { currencyField, dateField, nameField, readingField } from '../records/fields';
 import { logEntryFieldsSchema } from '../records/log-entry';
 import { serviceItemFieldsSchema } from '../records/service-item';
+import { walletItemFieldsSchema } from '../records/wallet-item';
 import { DISTANCE_UNITS, METERS } from '../units';
 
 /** The search index packs a sequence into eight decimal digits. */
@@ -67,8 +69,8 @@ export const RECORD_TABLES: Record<string, z.ZodType> = {
   }),
   completed_items: z.object({ position: z.int().min(0), name: nameField, date: dateField }),
   readings: readingRowSchema,
-  wallet_items: z.object({ title: nameField, sequence: sequenceField, id: idField }),
-  contacts: z.object({ name: nameField, sequence: sequenceField, id: idField }),
+  wallet_items: walletItemFieldsSchema.extend({ sequence: sequenceField, id: idField }),
+  contacts: contactFieldsSchema.extend({ sequence: sequenceField, id: idField }),
   attachments: archivedAttachmentSchema.extend({
     sequence: sequenceField,
     id: idField,
