@@ -14,6 +14,11 @@ soon,Tolls,Border bridge,,,$14.50,Cash,
 Total,,,,,"$1,644.41",,
 `;
 
+const TWO_VEHICLES = `Date;Vehicle;Volume;Cost
+2026-03-04;Juniper;62,418;237
+2026-03-05;Jeep;;12
+`;
+
 test('spreadsheet import', async ({ app, page }) => {
   const getButton = (name: string | RegExp) => page.getByRole('button', { name });
   await app.open({ hasSampleData: true, path: '/import-history' });
@@ -67,6 +72,13 @@ test('import states', async ({ app, page }) => {
   await pickFile('Trips.xlsx', 'PK\x03\x04');
   await expect(page.getByText(/spreadsheet workbook/)).toBeVisible();
   await app.captureScreen('import-history-refused');
+
+  await pickFile('two-vehicles.csv', TWO_VEHICLES);
+  await getButton('Continue').click();
+  await expect(page.getByText('Which vehicle do you want to import?')).toBeVisible();
+  await app.captureScreen('import-history-more-questions');
+  await getButton('Back').click();
+  await getButton('Back').click();
 
   await pickFile('drivvo.csv', DRIVVO_CSV.replace('80600.0', '806000.0'));
   await expect(page.getByText('Is this right?')).toBeVisible();

@@ -4,6 +4,7 @@ import { getDecimalSeparator } from '../number-format';
 import type { FuelKind } from '../records/log-entry';
 import type { DistanceUnit } from '../units';
 import { getLocaleDateOrder } from './cells/dates';
+import { toWords } from './cells/words';
 import {
   addNotationEvidence,
   createNotationEvidence,
@@ -61,8 +62,9 @@ export interface ImportAnalysis {
   prefilledChoices: ImportChoices;
 }
 
+/** Spellings that differ only in case, accents or punctuation are one vehicle. */
 export function toVehicleKey(name: string): string {
-  return name.toLowerCase();
+  return toWords(name);
 }
 
 function listMissingInputs(values: RowValues): ImportInput[] {

@@ -2,7 +2,7 @@ import { parseDecimal } from '../../decimal';
 
 export type DecimalSeparator = '.' | ',';
 
-export const LOCALES_BY_SEPARATOR: Record<DecimalSeparator, string> = {
+const LOCALES_BY_SEPARATOR: Record<DecimalSeparator, string> = {
   '.': 'en-US',
   ',': 'de-DE',
 };

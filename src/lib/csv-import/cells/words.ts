@@ -11,8 +11,8 @@ type WordPatterns<Value> = [Value, RegExp][];
 export function toWords(text: string): string {
   return text
     .replace(/([a-z])([A-Z])/g, '$1 $2')
+    .normalize('NFKD')
     .toLowerCase()
-    .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')
     .replace(/[\s\x21-\x2f\x3a-\x40\x5b-\x60\x7b-\xbf\u2000-\u20cf]+/g, ' ')
     .trim();

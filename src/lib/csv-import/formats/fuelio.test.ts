@@ -38,6 +38,18 @@ it('reads a file that is the Log table alone', async () => {
   });
 });
 
+it('reads a tank number that was saved with a decimal point', async () => {
+  const { entries } = await previewFile(FUELIO_CSV.replace('"Bottle","1","2"', '"Bottle","1","2.0"'));
+
+  expect(entries[1]?.fuelKind).toBe('propane');
+});
+
+it('finds the header of a section under a title', async () => {
+  const file = FUELIO_CSV.replace('"## Log"\n', '"## Log"\nSummer trip,,\n');
+
+  expect((await previewFile(file)).entryCount).toBe(4);
+});
+
 it('gives the second tank its own unit', async () => {
   const { entries } = await previewFile(setSecondTankUnit('1'));
 

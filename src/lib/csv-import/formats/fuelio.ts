@@ -30,6 +30,12 @@ const DERIVED_COLUMN_PATTERN =
 /** Reads a setting from the Vehicle section, or `''` in a file without one. */
 type VehicleReader = (name: string) => string;
 
+/** A spreadsheet may save the code `2` as `2.0`. */
+function createCodeReader(header: string[], name: string) {
+  const readCell = createCellReader(header, name);
+  return (cells: string[]) => readCell(cells).replace(/[.,]0+$/, '');
+}
+
 function findFuelKind(code: string): string | undefined {
   return FUEL_KINDS[Math.floor(Number(code) / 100)];
 }
@@ -48,8 +54,8 @@ function describeLog(table: CsvTable, readVehicle: VehicleReader): ImportTable {
     fuelUnitPrice: 'volumeprice',
   });
   const headerUnits = readHeaderUnits(header, columns);
-  const readTankNumber = createCellReader(header, 'tanknumber');
-  const readFuelType = createCellReader(header, 'fueltype');
+  const readTankNumber = createCodeReader(header, 'tanknumber');
+  const readFuelType = createCodeReader(header, 'fueltype');
 
   const describeTank = (unitCode: string, typeCode: string) => ({
     hasVolume: unitCode === '' || unitCode in VOLUME_UNITS,
@@ -87,7 +93,7 @@ function describeLog(table: CsvTable, readVehicle: VehicleReader): ImportTable {
 
 function readCategoryNames(table: CsvTable | undefined): Map<string, string> {
   if (!table) return new Map();
-  const readId = createCellReader(table.header, 'costtypeid');
+  const readId = createCodeReader(table.header, 'costtypeid');
   const readName = createCellReader(table.header, 'name');
   return new Map(table.rows.map(({ cells }) => [readId(cells), readName(cells)]));
 }
@@ -98,7 +104,7 @@ function describeCosts(
   distanceUnit: RowValues['distanceUnit'],
 ): ImportTable {
   const { header } = table;
-  const readCategoryId = createCellReader(header, 'costtypeid');
+  const readCategoryId = createCodeReader(header, 'costtypeid');
   const readIsTemplate = createCellReader(header, 'istemplate');
   const readIsIncome = createCellReader(header, 'isincome');
   return {
@@ -133,7 +139,7 @@ export function detectFuelio(rows: CsvRow[]): ImportSource | null {
 
   const vehicle = findSection('vehicle');
   const readVehicle: VehicleReader = (name) =>
-    createCellReader(vehicle?.header ?? [], name)(vehicle?.rows[0]?.cells ?? []);
+    createCodeReader(vehicle?.header ?? [], name)(vehicle?.rows[0]?.cells ?? []);
   const logTable = describeLog(log, readVehicle);
   const costs = findSection('costs');
   const categoryNames = readCategoryNames(findSection('costcategories'));

@@ -38,6 +38,12 @@ describe('fuel-ups', () => {
     expect((await previewFile(TWO_VEHICLES_CSV)).requiredInputs).toContain('vehicle');
   });
 
+  it('treats another spelling of a name as the same vehicle', async () => {
+    const { entryCount } = await previewFile(FUELLY_FUEL_CSV.replace('"Juniper"', '"JÚNIPER."'));
+
+    expect(entryCount).toBe(2);
+  });
+
   it('lists the rows of the other vehicle', async () => {
     const { skippedRows } = await previewFile(TWO_VEHICLES_CSV, {
       choices: { vehicle: 'Juniper' },

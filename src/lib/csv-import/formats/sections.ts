@@ -17,11 +17,11 @@ export function splitSections(rows: CsvRow[]): CsvSection[] {
       groups.at(-1)?.rows.push(row);
     }
   }
-  return groups.map(({ name, rows }) => ({
-    name,
-    header: rows[0]?.cells ?? [],
-    rows: rows.slice(1),
-  }));
+  return groups.map(({ name, rows }) => {
+    // A line with one cell above the header is a title.
+    const headerIndex = rows.findIndex(({ cells }) => cells.filter(Boolean).length > 1);
+    return { name, header: rows[headerIndex]?.cells ?? [], rows: rows.slice(headerIndex + 1) };
+  });
 }
 
 /** Describes a table whose rows are all listed as left out. */
