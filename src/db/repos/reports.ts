@@ -29,7 +29,7 @@ export function listMonthTotals(db: SqlExecutor, filter: EntryFilter) {
   return db.query<MonthTotal>(
     `SELECT substr(date, 1, 7) || '-01' AS monthStart, currency, sum(costMinor) AS costMinor
      FROM log_entries AS entry INDEXED BY month_totals
-     WHERE ${sql} GROUP BY substr(date, 1, 7), currency ORDER BY substr(date, 1, 7)`,
+     WHERE ${sql} GROUP BY monthStart, currency ORDER BY monthStart, currency`,
     parameters,
   );
 }
