@@ -32,3 +32,14 @@ test('creates a service history that typesets as a PDF', async ({ app, page }) =
   expect(file.name).toBe('Juniper service history 2027-01-10.pdf.html');
   expect((await app.renderPdf(file)).subarray(0, 4).toString()).toBe('%PDF');
 });
+
+test('shows the economy of a fill on its row and in its form', async ({ app, page }) => {
+  await app.open({ hasSampleData: true, path: '/log', today: TODAY });
+
+  await page
+    .getByRole('button', { name: /\d\.\d mpg/ })
+    .first()
+    .click();
+
+  await expect(page.getByText(/^\d\.\d mpg since the last full tank$/)).toBeVisible();
+});
