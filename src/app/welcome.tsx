@@ -1,8 +1,16 @@
 import { Redirect } from 'expo-router';
 
+import { RemoveFromHistory } from '@/components/nav/remove-from-history';
 import { WelcomeScreen } from '@/components/welcome/welcome-screen';
 import { useSelectedCoach } from '@/hooks/use-selected-coach';
 
 export default function WelcomeRoute() {
-  return useSelectedCoach() ? <Redirect href="/" /> : <WelcomeScreen />;
+  const coach = useSelectedCoach();
+  if (!coach) return <WelcomeScreen />;
+  return (
+    <>
+      <RemoveFromHistory />
+      <Redirect href="/" />
+    </>
+  );
 }

@@ -49,7 +49,7 @@ export function HeroReading({ coach, meter, reading, onUpdate }: HeroReadingProp
           >
             {valueText}
           </Text>
-          <Text color="onHero">{unit}</Text>
+          {reading && <Text color="onHero">{unit}</Text>}
         </View>
         <Text variant="caption" color="onHero">
           {ageText}

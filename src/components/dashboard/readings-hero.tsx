@@ -52,7 +52,6 @@ const styles = StyleSheet.create({
   historyLink: {
     alignSelf: 'flex-start',
     minHeight: sizes.touchTarget,
-    marginTop: -spacing.xs,
     marginBottom: -spacing.md,
     flexDirection: 'row',
     alignItems: 'center',

@@ -33,4 +33,4 @@ export function ScheduleSetupCard() {
   );
 }
 
-const styles = StyleSheet.create({ introduction: { alignItems: 'center', gap: spacing.xs } });
+const styles = StyleSheet.create({ introduction: { alignItems: 'center', gap: spacing.sm } });

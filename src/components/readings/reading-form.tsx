@@ -1,8 +1,10 @@
 import { router } from 'expo-router';
+import { StyleSheet } from 'react-native';
 
 import { NumberField } from '@/components/forms/number-field';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
+import { typography } from '@/constants/theme';
 import { useServices } from '@/context/services';
 import { useUpdateReading } from '@/hooks/readings/use-update-reading';
 import { useFormSubmit } from '@/hooks/use-form-submit';
@@ -58,6 +60,7 @@ export function ReadingForm({ coach, meter, current, isAdding, onClose }: Readin
         suffix={getMeterUnit(meter, coach.unit)}
         autoFocus
         isLast
+        style={styles.input}
       />
       {errorMessage !== null && <Banner tone="overdue" message={errorMessage} />}
       <Button
@@ -77,3 +80,11 @@ export function ReadingForm({ coach, meter, current, isAdding, onClose }: Readin
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  input: {
+    minHeight: 60,
+    fontFamily: typography.title.fontFamily,
+    fontSize: typography.title.fontSize,
+  },
+});

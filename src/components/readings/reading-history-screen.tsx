@@ -75,7 +75,8 @@ export function ReadingHistoryScreen({ coach }: { coach: Coach }) {
             keyExtractor={({ sequence }) => String(sequence)}
             renderItem={renderReading}
             onEndReached={() => {
-              if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
+              if (query.hasNextPage && query.isEnabled && !query.isFetching)
+                void query.fetchNextPage();
             }}
             ListEmptyComponent={
               <EmptyState

@@ -1,22 +1,24 @@
 import { router } from 'expo-router';
 
 import { Badge } from '@/components/ui/badge';
-import type { IconName } from '@/components/ui/icon';
 import { IconButton } from '@/components/ui/icon-button';
 import { ListRow } from '@/components/ui/list-row';
-import type { Tone } from '@/constants/theme';
+import { ENTRY_TYPE_APPEARANCE } from '@/constants/appearance';
 import { useFormat } from '@/hooks/use-format';
 import { formatDate, formatMonthAndDay } from '@/lib/date-format';
 import type { HistoryReading } from '@/lib/readings/reading-history';
-import type { ReadingSource } from '@/lib/records/reading';
 import type { DistanceUnit, Meter } from '@/lib/units';
 
-const SOURCE_APPEARANCE: Record<ReadingSource, { label: string; icon: IconName; tone: Tone }> = {
-  manual: { label: 'Updated by you', icon: 'create', tone: 'primary' },
-  entry: { label: 'Log entry', icon: 'book', tone: 'neutral' },
-  correction: { label: 'Correction', icon: 'arrow-undo', tone: 'dueSoon' },
-  replacement: { label: 'Meter replaced', icon: 'swap-horizontal', tone: 'maintenance' },
-};
+function getAppearance({ source, entry }: HistoryReading) {
+  if (entry) return { ...ENTRY_TYPE_APPEARANCE[entry.type], label: entry.headline };
+  if (source === 'correction') {
+    return { label: 'Correction', icon: 'arrow-undo', tone: 'dueSoon' } as const;
+  }
+  if (source === 'replacement') {
+    return { label: 'Meter replaced', icon: 'swap-horizontal', tone: 'neutral' } as const;
+  }
+  return { label: 'Manual update', icon: 'create', tone: 'primary' } as const;
+}
 
 function getBadge({ isCurrent, isCorrected }: HistoryReading) {
   if (isCurrent) return { label: 'Current', icon: 'checkmark-circle', tone: 'ok' } as const;
@@ -36,11 +38,11 @@ interface ReadingRowProps {
 export function ReadingRow({ reading, meter, unit, onDelete }: ReadingRowProps) {
   const { formatReading } = useFormat();
   const { entryId, replacedValue } = reading;
-  const { label: sourceLabel, icon, tone } = SOURCE_APPEARANCE[reading.source];
+  const { label: sourceLabel, icon, tone } = getAppearance(reading);
   const title = formatReading(reading.value, meter, unit);
   const origin =
     replacedValue === null
-      ? (reading.entryHeadline ?? sourceLabel)
+      ? sourceLabel
       : `${sourceLabel} at ${formatReading(replacedValue, meter, unit)}`;
   const badge = getBadge(reading);
   const rowProps = {

@@ -57,3 +57,19 @@ export async function scaleCoachDistances(
   ];
   for (const sql of statements) await db.query(sql, [id, factor]);
 }
+
+/** Resolves to the largest stored distance of the coach, or to 0. An entry's odometer is a reading. */
+export async function getLargestDistance(db: SqlExecutor, id: string): Promise<number> {
+  const row = await queryRow<{ distance: number | null }>(
+    db,
+    `SELECT max(distance) AS distance FROM (
+       SELECT max(value, ifnull(replacedValue, 0)) AS distance
+       FROM readings WHERE coachId = ?1 AND meter <> 'genHours'
+       UNION ALL
+       SELECT max(soonDistance, ifnull(intervalDistance, 0), ifnull(lastDoneOdometer, 0))
+       FROM service_items WHERE coachId = ?1
+     )`,
+    [id],
+  );
+  return row?.distance ?? 0;
+}

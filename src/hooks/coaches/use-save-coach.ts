@@ -4,8 +4,7 @@ import { useReadingChangePrompt } from '@/hooks/readings/use-confirm-reading-cha
 import { useSelectCoach } from '@/hooks/use-selected-coach';
 import { getEditedReadings, type CoachFormOutput, type SavedCoach } from '@/lib/coach-form';
 import type { Meter } from '@/lib/units';
-import { previewCoachEdit } from '@/operations/coaches/preview-coach-edit';
-import { saveCoach } from '@/operations/coaches/save-coach';
+import { previewCoachEdit, saveCoach } from '@/operations/coaches/save-coach';
 
 interface CoachSaveResult {
   /** A typed reading that the owner said is from a new meter. It has not been saved. */

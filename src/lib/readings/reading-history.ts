@@ -1,8 +1,9 @@
+import type { EntryType } from '../records/log-entry';
 import type { Reading } from '../records/reading';
 
 export interface HistoryReading extends Reading {
-  /** The headline of the entry that carries the reading. */
-  entryHeadline: string | null;
+  /** The entry that carries the reading. */
+  entry: { type: EntryType; headline: string } | null;
   isCurrent: boolean;
 }
 

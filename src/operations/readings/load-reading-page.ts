@@ -1,7 +1,7 @@
 import type { SqlExecutor } from '@/db/database';
 import { listEntriesById, listReadingsBefore } from '@/db/repos/reading-history';
 import { findCurrentReading } from '@/db/repos/readings';
-import type { ReadingCursor, ReadingPage } from '@/lib/readings/reading-history';
+import type { HistoryReading, ReadingCursor, ReadingPage } from '@/lib/readings/reading-history';
 import { getEntryHeadline } from '@/lib/records/log-entry';
 import type { Meter } from '@/lib/units';
 
@@ -19,14 +19,14 @@ export async function loadReadingPage(
     db,
     readings.flatMap(({ entryId }) => entryId ?? []),
   );
-  const headlines = new Map<string | null, string>(
-    entries.map((entry) => [entry.id, getEntryHeadline(entry)]),
+  const entriesById = new Map<string | null, HistoryReading['entry']>(
+    entries.map((entry) => [entry.id, { type: entry.type, headline: getEntryHeadline(entry) }]),
   );
   const lastOfFullPage = readings[PAGE_SIZE - 1];
   return {
     readings: readings.map((reading) => ({
       ...reading,
-      entryHeadline: headlines.get(reading.entryId) ?? null,
+      entry: entriesById.get(reading.entryId) ?? null,
       isCurrent: reading.sequence === current?.sequence,
     })),
     nextCursor: lastOfFullPage

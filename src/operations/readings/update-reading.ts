@@ -8,8 +8,8 @@ import type { ScheduledItem } from '@/lib/service/schedule';
 import type { Meter } from '@/lib/units';
 
 import { getToday, type OperationContext } from '../context';
-import { loadServiceSchedule } from '../service/load-service-schedule';
 import { appendReadings } from './write-readings';
+import { loadServiceSchedule } from '../service/load-service-schedule';
 
 export interface ReadingUpdate {
   coachId: string;
@@ -58,27 +58,32 @@ function countChangedBaselines(previousItems: ScheduledItem[], nextItems: Schedu
   }).length;
 }
 
-/** Resolves to what the owner must confirm before `updateReading`, or to null. Changes nothing. */
-export function previewReadingUpdate(
-  context: OperationContext,
+/** Resolves to what the owner must confirm about `update`, or to null. `tx` is a dry transaction. */
+export async function simulateReadingUpdate(
+  tx: SqlExecutor,
   update: ReadingUpdate,
+  today: CalendarDate,
 ): Promise<ReadingUpdatePreview | null> {
   const { coachId, meter, value } = update;
-  const today = getToday(context);
-  return runDryTransaction(context.db, async (tx) => {
-    const coach = await getCoach(tx, coachId);
-    const current = await findCurrentReading(tx, coachId, meter);
-    const change = detectReadingChange(meter, coach.unit, current?.value ?? null, value);
-    if (change?.kind !== 'decrease') return change && { ...change, entryCount: 0, itemCount: 0 };
+  const coach = await getCoach(tx, coachId);
+  const current = await findCurrentReading(tx, coachId, meter);
+  const change = detectReadingChange(meter, coach.unit, current?.value ?? null, value);
+  if (change?.kind !== 'decrease') return change && { ...change, entryCount: 0, itemCount: 0 };
 
-    const previousEntryCount = await countCorrectedEntryReadings(tx, coachId, meter);
-    const previousSchedule = await loadServiceSchedule(tx, coach, today);
-    await recordManualReading(tx, update, today);
-    const nextSchedule = await loadServiceSchedule(tx, coach, today);
-    return {
-      ...change,
-      entryCount: (await countCorrectedEntryReadings(tx, coachId, meter)) - previousEntryCount,
-      itemCount: countChangedBaselines(previousSchedule.items, nextSchedule.items),
-    };
-  });
+  const previousEntryCount = await countCorrectedEntryReadings(tx, coachId, meter);
+  const previousSchedule = await loadServiceSchedule(tx, coach, today);
+  await recordManualReading(tx, update, today);
+  const nextSchedule = await loadServiceSchedule(tx, coach, today);
+  return {
+    ...change,
+    entryCount: (await countCorrectedEntryReadings(tx, coachId, meter)) - previousEntryCount,
+    itemCount: countChangedBaselines(previousSchedule.items, nextSchedule.items),
+  };
+}
+
+/** Resolves to what the owner must confirm before `updateReading`, or to null. Changes nothing. */
+export function previewReadingUpdate(context: OperationContext, update: ReadingUpdate) {
+  return runDryTransaction(context.db, (tx) =>
+    simulateReadingUpdate(tx, update, getToday(context)),
+  );
 }
