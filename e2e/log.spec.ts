@@ -58,6 +58,7 @@ test('keeps the contents of a form whose save fails', async ({ app, page }) => {
 
 test('shows a new entry on returning to a Log that has more pages', async ({ app, page }) => {
   await app.open({ hasSampleData: true, path: '/log', today: TODAY });
+  await expect(page.getByRole('heading', { name: 'January 2027' })).toBeVisible();
 
   await page.getByRole('button', { name: 'Add entry' }).click();
   await page.getByRole('dialog').getByRole('button', { name: 'Expense' }).click();
