@@ -1,10 +1,10 @@
 import { processInBatches, type LongTask } from '../long-task';
-import type { LogEntryFields } from '../records/log-entry';
 import { toVehicleKey, type ImportAnalysis } from './analyze-source';
 import { convertRow, findRowNotice, type ImportTarget } from './convert-row';
 import { ROW_BATCH_SIZE } from './limits';
 import { InvalidRowError } from './read-cells';
 import type { CsvRow, ImportChoices, RowValues } from './types';
+import type { LogEntryFields } from '../records/log-entry';
 
 export interface ImportedRow {
   row: CsvRow;

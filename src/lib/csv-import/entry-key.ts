@@ -1,5 +1,5 @@
-import { getEntryPlace, toCategoryKey, type LogEntryFields } from '../records/log-entry';
 import type { ImportFormat } from './types';
+import { getEntryPlace, toCategoryKey, type LogEntryFields } from '../records/log-entry';
 
 function listBasicValues(entry: LogEntryFields) {
   return [

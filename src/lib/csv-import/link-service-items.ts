@@ -1,6 +1,6 @@
+import type { ImportFormat } from './types';
 import { toCategoryKey, type CompletedItem, type LogEntryFields } from '../records/log-entry';
 import type { ServiceItem } from '../records/service-item';
-import type { ImportFormat } from './types';
 
 /** Returns a function that links an entry's item names to `items` of the same name, in any case. */
 export function createServiceItemLinker(

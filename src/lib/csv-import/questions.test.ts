@@ -6,7 +6,11 @@ import { readImportSource } from './read-import-source';
 async function analyzeText(text: string) {
   const task = createLongTask();
   const source = await readImportSource(new TextEncoder().encode(text), task);
-  return analyzeSource(source, { locale: 'en-US', coachName: 'Juniper', distanceUnit: 'mi', fuelKind: 'gas' }, task);
+  return analyzeSource(
+    source,
+    { locale: 'en-US', coachName: 'Juniper', distanceUnit: 'mi', fuelKind: 'gas' },
+    task,
+  );
 }
 
 it('shows an ambiguous number as each answer would read it', async () => {
@@ -22,7 +26,9 @@ it('shows an ambiguous number as each answer would read it', async () => {
 });
 
 it('prefills the vehicle that has the coach’s name', async () => {
-  const analysis = await analyzeText('Date,Vehicle\n2026-03-04,Jeep\n2026-03-05,Jeep\n2026-03-06,juniper');
+  const analysis = await analyzeText(
+    'Date,Vehicle\n2026-03-04,Jeep\n2026-03-05,Jeep\n2026-03-06,juniper',
+  );
 
   expect(analysis.prefilledChoices.vehicle).toBe('juniper');
 });

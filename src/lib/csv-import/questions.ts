@@ -3,8 +3,8 @@ import { ENTRY_NAMES, FUEL_KIND_LABELS } from '@/constants/entry-labels';
 
 import { formatDate } from '../date-format';
 import { formatCount, formatNumber } from '../number-format';
-import { ENTRY_TYPES, FUEL_KINDS } from '../records/log-entry';
 import type { ImportAnalysis } from './analyze-source';
+import { ENTRY_TYPES, FUEL_KINDS } from '../records/log-entry';
 import { parseDateCell, type DateOrder } from './cells/dates';
 import { parseNumberCell, type DecimalSeparator } from './cells/numbers';
 import type { ImportChoices, ImportInput } from './types';

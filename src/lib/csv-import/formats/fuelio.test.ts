@@ -39,7 +39,9 @@ it('reads a file that is the Log table alone', async () => {
 });
 
 it('reads a tank number that was saved with a decimal point', async () => {
-  const { entries } = await previewFile(FUELIO_CSV.replace('"Bottle","1","2"', '"Bottle","1","2.0"'));
+  const { entries } = await previewFile(
+    FUELIO_CSV.replace('"Bottle","1","2"', '"Bottle","1","2.0"'),
+  );
 
   expect(entries[1]?.fuelKind).toBe('propane');
 });
