@@ -1,22 +1,18 @@
-import { useState } from 'react';
-
 import { goBack } from '@/components/nav/go-back';
+import { PendingScreen } from '@/components/service/pending-screen';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Screen } from '@/components/ui/screen';
 import { useStoredEntry } from '@/hooks/entries/use-entry-queries';
-import type { StoredEntry } from '@/operations/entries/load-entry-form';
+import { useInitialRecord } from '@/hooks/logbook/use-initial-record';
 
 import { EditEntryForm } from './edit-entry-form';
-import { FormPlaceholder } from './form-placeholder';
 
 export function EditEntryScreen({ id }: { id: string }) {
   const query = useStoredEntry(id);
-  // The form keeps the first result, so that it stays on screen while it closes after a deletion.
-  const [stored, setStored] = useState<StoredEntry | null>(null);
-  if (!stored && query.data) setStored(query.data);
+  const stored = useInitialRecord(query);
 
   if (stored) return <EditEntryForm {...stored} />;
-  if (query.data !== null) return <FormPlaceholder title="Entry" query={query} />;
+  if (stored === undefined) return <PendingScreen title="Entry" query={query} />;
   return (
     <Screen title="Entry" leading="close">
       <EmptyState

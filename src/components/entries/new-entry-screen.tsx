@@ -1,13 +1,13 @@
+import { PendingScreen } from '@/components/service/pending-screen';
 import { ENTRY_NAMES } from '@/constants/entry-labels';
 import { useEntryDefaults } from '@/hooks/entries/use-entry-queries';
 import type { Coach } from '@/lib/records/coach';
 
-import { FormPlaceholder } from './form-placeholder';
 import { NewEntryForm, type NewEntryOptions } from './new-entry-form';
 
 export function NewEntryScreen({ coach, ...options }: NewEntryOptions & { coach: Coach }) {
   const query = useEntryDefaults(coach);
   if (query.data === undefined)
-    return <FormPlaceholder title={ENTRY_NAMES[options.type]} query={query} />;
+    return <PendingScreen title={ENTRY_NAMES[options.type]} query={query} />;
   return <NewEntryForm {...options} defaults={query.data} />;
 }

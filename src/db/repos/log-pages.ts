@@ -85,9 +85,8 @@ export function sumMonthlyCosts(
     to: to < lastDay ? to : lastDay,
   };
   const { sql, parameters } = buildSource({ ...selection, range });
-  // With substr(date, 1, 7), SQLite would scan all of the index month_totals to avoid a small sort.
   return db.query<Money & { month: string }>(
-    `SELECT strftime('%Y-%m', date) AS month, currency, sum(costMinor) AS costMinor
+    `SELECT substr(date, 1, 7) AS month, currency, sum(costMinor) AS costMinor
      FROM ${sql} GROUP BY month, currency ORDER BY count(*) DESC, currency`,
     parameters,
   );
