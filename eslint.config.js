@@ -39,7 +39,7 @@ function restrictImports(directory, allowedLayers, forbiddenLibraries) {
   const forbiddenLayers = LAYERS.filter((layer) => ![directory, ...allowedLayers].includes(layer));
   const patterns = [
     {
-      regex: `^(@|\\.\\.(/\\.\\.)*)/(${forbiddenLayers.join('|')})(/|$)`,
+      regex: `^(@/|(\\.\\./)+)(${forbiddenLayers.join('|')})/`,
       allowTypeImports: true,
       message: `Data moves route → component → hook → operation → repository or service.`,
     },

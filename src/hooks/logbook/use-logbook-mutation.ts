@@ -16,6 +16,8 @@ export function useLogbookMutation<Inputs extends unknown[], Result>(
   const queryClient = useQueryClient();
   return async (...inputs: Inputs): Promise<Result> => {
     const result = await operation(context, ...inputs);
+    // A load that began before the write would otherwise finish later and count as fresh.
+    await queryClient.cancelQueries();
     await queryClient.invalidateQueries();
     void syncReminders(context);
     return result;

@@ -36,11 +36,17 @@ export function useLogbookPages<Cursor, Page extends { nextCursor: Cursor | null
   options: QueryOptions = {},
 ) {
   const context = useLogbook();
-  return useInfiniteQuery({
+  const query = useInfiniteQuery({
     queryKey,
     queryFn: ({ pageParam }) => loadPage(context, pageParam as Cursor | null),
     initialPageParam: null as Cursor | null,
     getNextPageParam: (page: Page) => page.nextCursor,
     ...useSharedOptions(options),
   });
+
+  function loadNextPage() {
+    // A fetched page marks all pages fresh, which would skip a pending or running reload after a write.
+    if (query.hasNextPage && query.isEnabled && !query.isFetching) void query.fetchNextPage();
+  }
+  return { ...query, loadNextPage };
 }
