@@ -3,7 +3,7 @@ import { Note } from '@/components/ui/note';
 import type { CsvImportFlow } from '@/hooks/csv-import/use-csv-import';
 import { useFormat } from '@/hooks/use-format';
 import type { ImportAnalysis } from '@/lib/csv-import/analyze-source';
-import { describeQuestion } from '@/lib/csv-import/questions';
+import { describeQuestion, listAskedInputs } from '@/lib/csv-import/questions';
 import type { ImportChoices } from '@/lib/csv-import/types';
 
 import { QuestionGroup } from './question-group';
@@ -23,7 +23,7 @@ export function QuestionsStep({ flow, analysis, choices }: QuestionsStepProps) {
       title="About this file"
       footer={
         <>
-          <Note text="Answers apply only where the file doesn’t say." />
+          <Note text="Used only where the file doesn’t say." />
           <Button
             label="Preview import"
             onPress={() => void flow.confirmChoices(analysis, choices)}
@@ -31,7 +31,7 @@ export function QuestionsStep({ flow, analysis, choices }: QuestionsStepProps) {
         </>
       }
     >
-      {analysis.requiredInputs.map((input) => (
+      {listAskedInputs(analysis, choices).map((input) => (
         <QuestionGroup
           key={input}
           question={describeQuestion(input, analysis, locale)}

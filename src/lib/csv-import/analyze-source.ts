@@ -90,6 +90,14 @@ function listVehicles(rows: MappedRow[]): ImportVehicle[] {
   return [...vehicles.values()].sort((first, second) => second.rowCount - first.rowCount);
 }
 
+/** Pumps show three decimals, so the separator in a volume or a unit price is likely the decimal one. */
+function prefillDecimalSeparator({ ambiguousNumber }: Notation, locale: string) {
+  if (ambiguousNumber?.field !== 'fuelVolume' && ambiguousNumber?.field !== 'fuelUnitPrice') {
+    return getDecimalSeparator(locale);
+  }
+  return ambiguousNumber.digits.includes(',') ? ',' : '.';
+}
+
 function prefillChoices(
   notation: Notation,
   vehicles: ImportVehicle[],
@@ -102,7 +110,7 @@ function prefillChoices(
   return {
     vehicle: vehicle && vehicles.length > 1 ? vehicle.name : null,
     dateOrder: hasDottedDates ? 'dayFirst' : getLocaleDateOrder(locale),
-    decimalSeparator: getDecimalSeparator(locale),
+    decimalSeparator: prefillDecimalSeparator(notation, locale),
     entryType: 'expense',
     distanceUnit,
     volumeUnit: distanceUnit === 'mi' ? 'gal' : 'L',

@@ -28,7 +28,7 @@ export interface Notation {
   hasConflictingDates: boolean;
   /** A cell that the owner must decide, or null. */
   ambiguousDate: string | null;
-  ambiguousNumber: string | null;
+  ambiguousNumber: { field: NumberField; digits: string } | null;
 }
 
 export function createNotationEvidence(): NotationEvidence {
@@ -89,10 +89,11 @@ export function resolveNotation(
   );
 
   const decimalSeparators: Notation['decimalSeparators'] = {};
-  let ambiguousNumber: string | null = null;
+  let ambiguousNumber: Notation['ambiguousNumber'] = null;
   for (const field of NUMBER_FIELDS) {
     decimalSeparators[field] = decideNotation([...listSeparators(field)], fileSeparator);
-    if (!decimalSeparators[field]) ambiguousNumber ??= evidence[field].ambiguousCell;
+    const digits = evidence[field].ambiguousCell;
+    if (digits && !decimalSeparators[field]) ambiguousNumber ??= { field, digits };
   }
 
   const dateOrder = decideNotation([...evidence.date.notations], defaults.dateOrder) ?? null;

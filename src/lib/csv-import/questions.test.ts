@@ -1,6 +1,6 @@
 import { createLongTask } from '../long-task';
 import { analyzeSource } from './analyze-source';
-import { describeQuestion } from './questions';
+import { describeQuestion, listAskedInputs } from './questions';
 import { readImportSource } from './read-import-source';
 
 async function analyzeText(text: string) {
@@ -23,6 +23,20 @@ it('shows an ambiguous number as each answer would read it', async () => {
       { value: ',', label: 'About 1.2', description: 'The comma marks decimals' },
     ],
   });
+});
+
+it('prefills the separator in a volume as the decimal one', async () => {
+  const analysis = await analyzeText('Date;Litres\n2026-03-04;62,418');
+
+  expect(analysis.prefilledChoices.decimalSeparator).toBe(',');
+});
+
+it('asks for the fuel kind once untyped rows are said to be fuel', async () => {
+  const analysis = await analyzeText('Date,Cost\n2026-03-04,80');
+
+  const inputs = listAskedInputs(analysis, { ...analysis.prefilledChoices, entryType: 'fuel' });
+
+  expect(inputs).toEqual(['entryType', 'fuelKind']);
 });
 
 it('prefills the vehicle that has the coach’s name', async () => {

@@ -80,6 +80,12 @@ const FIXED_QUESTIONS: {
   },
 };
 
+/** Answering that untyped rows are fuel raises the question of which fuel. */
+export function listAskedInputs({ requiredInputs }: ImportAnalysis, choices: ImportChoices) {
+  const needsFuelKind = choices.entryType === 'fuel' && !requiredInputs.includes('fuelKind');
+  return needsFuelKind ? [...requiredInputs, 'fuelKind' as const] : requiredInputs;
+}
+
 export function describeQuestion(
   input: ImportInput,
   { vehicles, notation }: ImportAnalysis,
@@ -100,7 +106,7 @@ export function describeQuestion(
         ? describeDateOrder(notation.ambiguousDate)
         : FIXED_QUESTIONS.dateOrder;
     case 'decimalSeparator':
-      return describeDecimalSeparator(notation.ambiguousNumber ?? '', locale);
+      return describeDecimalSeparator(notation.ambiguousNumber?.digits ?? '', locale);
     default:
       return FIXED_QUESTIONS[input];
   }
