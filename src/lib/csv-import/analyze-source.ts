@@ -90,6 +90,12 @@ function listVehicles(rows: MappedRow[]): ImportVehicle[] {
   return [...vehicles.values()].sort((first, second) => second.rowCount - first.rowCount);
 }
 
+function prefillDateOrder({ ambiguousDate, possibleOrders }: Notation, locale: string) {
+  // Countries that write the month first do not separate dates with full stops.
+  const likelyOrder = /^\d+\./.test(ambiguousDate ?? '') ? 'dayFirst' : getLocaleDateOrder(locale);
+  return possibleOrders.includes(likelyOrder) ? likelyOrder : (possibleOrders[0] ?? likelyOrder);
+}
+
 /** Pumps show three decimals, so the separator in a volume or a unit price is likely the decimal one. */
 function prefillDecimalSeparator({ ambiguousNumber }: Notation, locale: string) {
   if (ambiguousNumber?.field !== 'fuelVolume' && ambiguousNumber?.field !== 'fuelUnitPrice') {
@@ -105,11 +111,9 @@ function prefillChoices(
 ): ImportChoices {
   const vehicle =
     vehicles.find(({ name }) => toVehicleKey(name) === toVehicleKey(coachName)) ?? vehicles[0];
-  // Countries that write the month first do not separate dates with full stops.
-  const hasDottedDates = /^\d+\./.test(notation.ambiguousDate ?? '');
   return {
     vehicle: vehicle && vehicles.length > 1 ? vehicle.name : null,
-    dateOrder: hasDottedDates ? 'dayFirst' : getLocaleDateOrder(locale),
+    dateOrder: prefillDateOrder(notation, locale),
     decimalSeparator: prefillDecimalSeparator(notation, locale),
     entryType: 'expense',
     distanceUnit,
@@ -138,7 +142,7 @@ export async function analyzeSource(
   const notation = resolveNotation(evidence, source);
   const vehicles = listVehicles(datedRows);
   if (vehicles.length > 1) missingInputs.add('vehicle');
-  if (notation.ambiguousDate || notation.hasConflictingDates) missingInputs.add('dateOrder');
+  if (!notation.dateOrder) missingInputs.add('dateOrder');
   if (notation.ambiguousNumber) missingInputs.add('decimalSeparator');
 
   return {

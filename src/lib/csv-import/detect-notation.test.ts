@@ -29,6 +29,15 @@ describe('day and month order', () => {
     expect(requiredInputs).not.toContain('dateOrder');
   });
 
+  it('offers the year first for a date such as 26-03-04', async () => {
+    const choices = { dateOrder: 'yearFirst' } as const;
+
+    expect(await previewFile(buildDates('26-03-04'), { choices })).toMatchObject({
+      requiredInputs: ['columns', 'dateOrder'],
+      firstDate: '2026-03-04',
+    });
+  });
+
   it('prefills day first for dates with full stops', async () => {
     expect((await previewFile(buildDates('04.03.2026'))).firstDate).toBe('2026-03-04');
   });

@@ -1,57 +1,52 @@
-/** Decides the day and month order and the decimal separators from all rows, never cell by cell. */
-import { parseDateCell, type DateOrder } from './cells/dates';
+/** Decides the date order and the decimal separators from all rows, never cell by cell. */
+import type { DateOrder } from './cells/dates';
 import {
   findDecimalSeparator,
   isAmbiguousNumber,
   splitNumberCell,
   type DecimalSeparator,
 } from './cells/numbers';
+import {
+  addDateEvidence,
+  resolveDateNotation,
+  type DateEvidence,
+  type DateNotation,
+} from './detect-date-order';
 import { NUMBER_FIELDS, type NumberField, type RowValues } from './types';
 
-interface ColumnEvidence<Notation> {
-  /** The notations that at least one cell requires. */
-  notations: Set<Notation>;
-  /** The first cell whose value depends on the notation. */
+interface NumberEvidence {
+  /** The decimal separators that at least one cell requires. */
+  separators: Set<DecimalSeparator>;
+  /** The first cell whose value depends on the separator. */
   ambiguousCell: string | null;
 }
 
-export type NotationEvidence = { date: ColumnEvidence<DateOrder> } & Record<
-  NumberField,
-  ColumnEvidence<DecimalSeparator>
->;
+type NotationEvidence = { date: DateEvidence } & Record<NumberField, NumberEvidence>;
 
-export interface Notation {
-  /** Null where the file does not decide. */
-  dateOrder: DateOrder | null;
+export interface Notation extends DateNotation {
+  /** A column is absent where the file does not decide. */
   decimalSeparators: Partial<Record<NumberField, DecimalSeparator>>;
-  /** Some dates exist only with the day first, and others only with the month first. */
-  hasConflictingDates: boolean;
   /** A cell that the owner must decide, or null. */
-  ambiguousDate: string | null;
   ambiguousNumber: { field: NumberField; digits: string } | null;
 }
 
 export function createNotationEvidence(): NotationEvidence {
-  const columns = ['date', ...NUMBER_FIELDS].map((field) => [
+  const columns = NUMBER_FIELDS.map((field) => [
     field,
-    { notations: new Set(), ambiguousCell: null },
+    { separators: new Set(), ambiguousCell: null },
   ]);
-  return Object.fromEntries(columns) as NotationEvidence;
+  return {
+    date: new Map(),
+    ...(Object.fromEntries(columns) as Record<NumberField, NumberEvidence>),
+  };
 }
 
-function addDateEvidence(column: ColumnEvidence<DateOrder>, text: string): void {
-  const { dayFirst, monthFirst } = parseDateCell(text);
-  if (dayFirst === monthFirst) return;
-  if (dayFirst && monthFirst) column.ambiguousCell ??= text;
-  else column.notations.add(dayFirst ? 'dayFirst' : 'monthFirst');
-}
-
-function addNumberEvidence(column: ColumnEvidence<DecimalSeparator>, text: string): void {
+function addNumberEvidence(column: NumberEvidence, text: string): void {
   const cell = splitNumberCell(text);
   if (!cell) return;
   if (isAmbiguousNumber(cell)) column.ambiguousCell ??= cell.digits;
   const separator = findDecimalSeparator(cell);
-  if (separator) column.notations.add(separator);
+  if (separator) column.separators.add(separator);
 }
 
 export function addNotationEvidence(evidence: NotationEvidence, values: RowValues): void {
@@ -62,19 +57,19 @@ export function addNotationEvidence(evidence: NotationEvidence, values: RowValue
   }
 }
 
-/** Returns the only notation, `fallback` where there is none, and undefined where they conflict. */
-function decideNotation<Value>(notations: Value[], fallback: Value | undefined): Value | undefined {
-  const [notation = fallback, conflictingNotation] = new Set(notations);
-  return conflictingNotation === undefined ? notation : undefined;
+/** Returns the only separator, `fallback` where there is none, and undefined where they conflict. */
+function decideSeparator(separators: DecimalSeparator[], fallback: DecimalSeparator | undefined) {
+  const [separator = fallback, conflictingSeparator] = new Set(separators);
+  return conflictingSeparator === undefined ? separator : undefined;
 }
 
 /** No odometer shows three decimals, so the separator in `48,260` groups thousands. */
-function listOdometerSeparators({ notations, ambiguousCell }: NotationEvidence['odometer']) {
-  if (notations.size > 0 || ambiguousCell === null) return [...notations];
+function listOdometerSeparators({ separators, ambiguousCell }: NumberEvidence) {
+  if (separators.size > 0 || ambiguousCell === null) return [...separators];
   return [ambiguousCell.includes(',') ? '.' : ','] as const;
 }
 
-/** A column decides for itself. Failing that, the other columns do, and then the format's habit. */
+/** A column decides for itself. Failing that, the other columns do, and then the format's default. */
 export function resolveNotation(
   evidence: NotationEvidence,
   defaults: { dateOrder?: DateOrder; decimalSeparator?: DecimalSeparator },
@@ -82,8 +77,8 @@ export function resolveNotation(
   const listSeparators = (field: NumberField) =>
     field === 'odometer'
       ? listOdometerSeparators(evidence.odometer)
-      : [...evidence[field].notations];
-  const fileSeparator = decideNotation(
+      : [...evidence[field].separators];
+  const fileSeparator = decideSeparator(
     NUMBER_FIELDS.flatMap(listSeparators),
     defaults.decimalSeparator,
   );
@@ -91,13 +86,14 @@ export function resolveNotation(
   const decimalSeparators: Notation['decimalSeparators'] = {};
   let ambiguousNumber: Notation['ambiguousNumber'] = null;
   for (const field of NUMBER_FIELDS) {
-    decimalSeparators[field] = decideNotation([...listSeparators(field)], fileSeparator);
+    decimalSeparators[field] = decideSeparator([...listSeparators(field)], fileSeparator);
     const digits = evidence[field].ambiguousCell;
     if (digits && !decimalSeparators[field]) ambiguousNumber ??= { field, digits };
   }
 
-  const dateOrder = decideNotation([...evidence.date.notations], defaults.dateOrder) ?? null;
-  const ambiguousDate = dateOrder ? null : evidence.date.ambiguousCell;
-  const hasConflictingDates = evidence.date.notations.size > 1;
-  return { dateOrder, decimalSeparators, hasConflictingDates, ambiguousDate, ambiguousNumber };
+  return {
+    ...resolveDateNotation(evidence.date, defaults.dateOrder),
+    decimalSeparators,
+    ambiguousNumber,
+  };
 }

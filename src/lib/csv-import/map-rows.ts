@@ -23,6 +23,9 @@ const PLACEHOLDER_FIELDS = new Set<ImportField>([
 /** What people and spreadsheets write for "no value", including the accounting format's `$ -`. */
 const PLACEHOLDER_PATTERN = /^([$€£]?\s*[-–—]+\s*€?|#?n\/?a|null|none|nan)$/i;
 
+/** After a space, as in `a, "b"`, a quote does not open a quoted field and stays in the cell. */
+const PADDED_QUOTES_PATTERN = /^ +"([^"]*)" *$/;
+
 export const TOTALS_ROW_REASON = 'It is a totals row.';
 const TOTALS_PATTERN = /^\s*((grand|sub)[ -]?)?(totals?|sum|average)\b/i;
 const NO_DATA_PATTERN = /^\s*(0+([.,]0+)?|no|false)?\s*$/i;
@@ -30,7 +33,7 @@ const NO_DATA_PATTERN = /^\s*(0+([.,]0+)?|no|false)?\s*$/i;
 function readValues({ columns, defaults }: ImportTable, cells: string[]): RowValues {
   const values: RowValues = { ...defaults };
   for (const field of Object.keys(columns) as ImportField[]) {
-    const text = cells[columns[field] ?? -1]?.trim();
+    const text = cells[columns[field] ?? -1]?.replace(PADDED_QUOTES_PATTERN, '$1').trim();
     if (!text || (PLACEHOLDER_FIELDS.has(field) && PLACEHOLDER_PATTERN.test(text))) continue;
     values[field] = text;
   }

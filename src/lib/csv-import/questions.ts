@@ -7,6 +7,7 @@ import type { ImportAnalysis } from './analyze-source';
 import { ENTRY_TYPES, FUEL_KINDS } from '../records/log-entry';
 import { parseDateCell, type DateOrder } from './cells/dates';
 import { parseNumberCell, type DecimalSeparator } from './cells/numbers';
+import type { DateNotation } from './detect-date-order';
 import type { ImportChoices, ImportInput } from './types';
 
 export interface ImportQuestion<Input extends ImportInput = ImportInput> {
@@ -14,16 +15,31 @@ export interface ImportQuestion<Input extends ImportInput = ImportInput> {
   options: { value: ImportChoices[Input]; label: string; description?: string }[];
 }
 
-function describeDateOrder(cell: string): ImportQuestion<'dateOrder'> {
-  const candidates = parseDateCell(cell);
-  const createOption = (value: DateOrder, description: string) => ({
-    value,
-    label: formatDate(candidates[value] ?? ''),
-    description,
-  });
+const DATE_ORDER_LABELS: Record<DateOrder, string> = {
+  monthFirst: 'Month first',
+  dayFirst: 'Day first',
+  yearFirst: 'Year first',
+};
+
+function describeDateOrder({
+  ambiguousDate,
+  possibleOrders,
+}: DateNotation): ImportQuestion<'dateOrder'> {
+  if (!ambiguousDate) {
+    const orders = ['monthFirst', 'dayFirst'] as const;
+    return {
+      title: 'The dates are written both ways. Which way is right?',
+      options: orders.map((value) => ({ value, label: DATE_ORDER_LABELS[value] })),
+    };
+  }
+  const candidates = parseDateCell(ambiguousDate);
   return {
-    title: `Which date is ${cell}?`,
-    options: [createOption('monthFirst', 'Month first'), createOption('dayFirst', 'Day first')],
+    title: `Which date is ${ambiguousDate}?`,
+    options: possibleOrders.map((value) => ({
+      value,
+      label: formatDate(candidates[value] ?? ''),
+      description: DATE_ORDER_LABELS[value],
+    })),
   };
 }
 
@@ -46,15 +62,10 @@ function describeDecimalSeparator(
 }
 
 const FIXED_QUESTIONS: {
-  [Input in Exclude<ImportInput, 'vehicle' | 'decimalSeparator'>]: ImportQuestion<Input>;
+  [
+    Input in Exclude<ImportInput, 'vehicle' | 'dateOrder' | 'decimalSeparator'>
+  ]: ImportQuestion<Input>;
 } = {
-  dateOrder: {
-    title: 'The dates are written both ways. Which way is right?',
-    options: [
-      { value: 'monthFirst', label: 'Month first' },
-      { value: 'dayFirst', label: 'Day first' },
-    ],
-  },
   entryType: {
     title: 'What is a row with no type or category?',
     options: ENTRY_TYPES.map((value) => ({ value, label: ENTRY_NAMES[value] })),
@@ -102,9 +113,7 @@ export function describeQuestion(
         })),
       };
     case 'dateOrder':
-      return notation.ambiguousDate
-        ? describeDateOrder(notation.ambiguousDate)
-        : FIXED_QUESTIONS.dateOrder;
+      return describeDateOrder(notation);
     case 'decimalSeparator':
       return describeDecimalSeparator(notation.ambiguousNumber?.digits ?? '', locale);
     default:

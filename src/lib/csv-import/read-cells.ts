@@ -1,7 +1,7 @@
 /** Reads the typed values of a mapped row. A cell that cannot be read throws `InvalidRowError`. */
 import type { CalendarDate } from '../calendar-date';
 import { isCurrencyMark, resolveCurrency } from './cells/currencies';
-import { parseDateCell } from './cells/dates';
+import { hasAnyDate, parseDateCell } from './cells/dates';
 import { parseNumberCell, splitNumberCell } from './cells/numbers';
 import { findDistanceUnit, findFlag, findVolumeUnit } from './cells/words';
 import type { Notation } from './detect-notation';
@@ -50,10 +50,9 @@ export function readDate(
   const candidates = parseDateCell(values.date);
   const date = candidates[notation.dateOrder ?? choices.dateOrder];
   if (date) return date;
-  const problem =
-    (candidates.dayFirst ?? candidates.monthFirst)
-      ? 'has its day and month the other way round from other rows'
-      : 'can’t be read as a day, month and year';
+  const problem = hasAnyDate(candidates)
+    ? 'has its day and month the other way round from other rows'
+    : 'can’t be read as a day, month and year';
   throw new InvalidRowError(`${quoteCell(values, 'date')} ${problem}.`);
 }
 

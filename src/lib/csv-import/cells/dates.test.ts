@@ -13,16 +13,28 @@ describe('parseDateCell', () => {
     'Mar 4, 2026',
     'Wednesday, March 4, 2026 at 9:15 PM',
     '46085',
-  ])('reads %s as 4 March 2026 under either order', (cell) => {
-    expect(parseDateCell(cell)).toEqual({ dayFirst: '2026-03-04', monthFirst: '2026-03-04' });
+  ])('reads %s as 4 March 2026 under every order', (cell) => {
+    expect(parseDateCell(cell)).toEqual({
+      dayFirst: '2026-03-04',
+      monthFirst: '2026-03-04',
+      yearFirst: '2026-03-04',
+    });
   });
 
   it.each(['3/4/26', '03.04.2026', '3-4-2026 8:00 AM'])('offers both readings of %s', (cell) => {
-    expect(parseDateCell(cell)).toEqual({ dayFirst: '2026-04-03', monthFirst: '2026-03-04' });
+    expect(parseDateCell(cell)).toEqual({
+      dayFirst: '2026-04-03',
+      monthFirst: '2026-03-04',
+      yearFirst: null,
+    });
   });
 
   it('offers one reading where the other has no such month', () => {
-    expect(parseDateCell('25/04/2026')).toEqual({ dayFirst: '2026-04-25', monthFirst: null });
+    expect(parseDateCell('25/04/2026')).toEqual({
+      dayFirst: '2026-04-25',
+      monthFirst: null,
+      yearFirst: null,
+    });
   });
 
   it('reads a two-digit year of the last century', () => {
@@ -32,7 +44,7 @@ describe('parseDateCell', () => {
   it.each(['2026-02-30', '31/02/2026', 'March 2026', '3/4', '2026', 'soon', '########'])(
     'finds no date in %s',
     (cell) => {
-      expect(parseDateCell(cell)).toEqual({ dayFirst: null, monthFirst: null });
+      expect(parseDateCell(cell)).toEqual({ dayFirst: null, monthFirst: null, yearFirst: null });
     },
   );
 });

@@ -1,6 +1,7 @@
 import { addDays, type CalendarDate } from '../../calendar-date';
 
-export type DateOrder = 'dayFirst' | 'monthFirst';
+export const DATE_ORDERS = ['monthFirst', 'dayFirst', 'yearFirst'] as const;
+export type DateOrder = (typeof DATE_ORDERS)[number];
 
 /** The date under each order, or null where it does not exist under that order. */
 export type DateCandidates = Record<DateOrder, CalendarDate | null>;
@@ -26,6 +27,9 @@ const TIME_PATTERN = /(t|,?\s+(at\s+)?)\d{1,2}:\d{2}.*$/;
 const YEAR_FIRST_PATTERN = /^(\d{4})[-/. ]+(\d{1,2}|[a-z]+)[-/. ]+(\d{1,2})\.?$/;
 const COMPACT_PATTERN = /^(\d{4})(\d{2})(\d{2})$/;
 const YEAR_LAST_PATTERN = /^(\d{1,2}|[a-z]+)[-/. ]*\b(\d{1,2}|[a-z]+)[-/., ]+'?(\d{4}|\d{2})\.?$/;
+
+/** `26-03-04` can also be a date with a two-digit year first. */
+const SHORT_ISO_PATTERN = /^\d\d-\d\d-\d\d$/;
 
 /** A spreadsheet's day number, shown where the cell lost its date format. This range is 1982 to 2064. */
 const SERIAL_PATTERN = /^([3-5]\d{4})([.,]\d+)?$/;
@@ -53,7 +57,7 @@ function buildDate(yearText: string, monthText: string, dayText: string): Calend
 }
 
 function toCandidates(date: CalendarDate | null): DateCandidates {
-  return { dayFirst: date, monthFirst: date };
+  return { dayFirst: date, monthFirst: date, yearFirst: date };
 }
 
 /** A time is dropped without a time zone conversion, so the date stays as it was written. */
@@ -75,13 +79,17 @@ export function parseDateCell(cell: string): DateCandidates {
   if (!first || !second || !lastYear) return toCandidates(null);
   const dayFirst = buildDate(lastYear, second, first);
   const monthFirst = buildDate(lastYear, first, second);
-  const hasMonthName = /[a-z]/.test(text);
-  return hasMonthName ? toCandidates(dayFirst ?? monthFirst) : { dayFirst, monthFirst };
+  if (/[a-z]/.test(text)) return toCandidates(dayFirst ?? monthFirst);
+  const yearFirst = SHORT_ISO_PATTERN.test(text) ? buildDate(first, second, lastYear) : null;
+  return { dayFirst, monthFirst, yearFirst };
+}
+
+export function hasAnyDate(candidates: DateCandidates): boolean {
+  return DATE_ORDERS.some((order) => candidates[order] !== null);
 }
 
 export function isDateCell(cell: string): boolean {
-  const { dayFirst, monthFirst } = parseDateCell(cell.trim());
-  return dayFirst !== null || monthFirst !== null;
+  return hasAnyDate(parseDateCell(cell.trim()));
 }
 
 export function getLocaleDateOrder(locale: string): DateOrder {

@@ -46,6 +46,7 @@ it.each([
   ['pipes', Papa.unparse(TABLE, { delimiter: '|' })],
   ['a separator line', `sep=;\n${Papa.unparse(TABLE, { delimiter: ';' })}`],
   ['every cell quoted', Papa.unparse(TABLE, { quotes: true })],
+  ['a space before a quote', SPREADSHEET_CSV.replace(',14.50', ', "14.50"')],
   ['an upper-case header', Papa.unparse([HEADER.map((name) => name.toUpperCase()), ...ROWS])],
   ['spaces around every cell', Papa.unparse(TABLE.map((row) => row.map((cell) => ` ${cell} `)))],
   ['reversed columns', Papa.unparse(TABLE.map((row) => row.toReversed()))],
