@@ -74,3 +74,16 @@ test('shares a document with the bytes that were attached', async ({ app, page }
 
   expect(sharedFile).toMatchObject({ name: lease.name, buffer: lease.buffer });
 });
+
+test('opens a contact from Search', async ({ app, page }) => {
+  await app.open({ hasSampleData: true, path: '/contacts/new' });
+  await page.getByRole('textbox', { name: 'Name', exact: true }).fill('Zoë Quintero');
+  await page.getByRole('button', { name: 'Save', exact: true }).click();
+  await expect(page).not.toHaveURL(/new/);
+
+  await app.relaunch('/search');
+  await page.getByRole('searchbox').fill('zoe');
+  await page.getByRole('button', { name: 'Zoë Quintero' }).click();
+
+  await expect(page.getByRole('heading', { name: 'Zoë Quintero' })).toBeVisible();
+});

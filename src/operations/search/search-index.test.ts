@@ -119,7 +119,9 @@ describe('a failed save', () => {
   beforeEach(async () => {
     const draft = await writeAttachmentDraft(context);
     // The repeated id fails the last statement, after the edit and the removal of `receipt`.
-    await expect(editEntry({ notes: 'Awning' }, [draft, draft])).rejects.toThrow('UNIQUE');
+    await expect(editEntry({ notes: 'Awning' }, [draft, draft])).rejects.toMatchObject({
+      code: 'SQLITE_CONSTRAINT_UNIQUE',
+    });
   });
 
   it('keeps the old file', async () => {
