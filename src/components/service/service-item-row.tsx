@@ -25,7 +25,7 @@ export function ServiceItemRow({ scheduled, unit, onDelete }: ServiceItemRowProp
   const { item, baseline, status, leadingTrigger: trigger } = scheduled;
   const { label: statusLabel, tone } = SERVICE_STATUS_APPEARANCE[status];
   const interval = formatInterval(trigger, unit, locale);
-  const subtitle = baseline.isEstimated ? `${interval} · Estimated` : interval;
+  const caption = baseline.isEstimated ? 'Estimated' : undefined;
   const value =
     trigger.kind === 'months' && status === 'ok'
       ? formatShortDate(trigger.dueDate, today)
@@ -36,11 +36,12 @@ export function ServiceItemRow({ scheduled, unit, onDelete }: ServiceItemRowProp
       icon={TRIGGER_ICONS[trigger.kind]}
       tone={tone}
       title={item.name}
-      subtitle={subtitle}
+      subtitle={interval}
       value={value}
       valueTone={tone}
+      caption={caption}
       footer={<ProgressBar label="Interval used" fraction={trigger.usedFraction} tone={tone} />}
-      label={[item.name, statusLabel, value, subtitle].join(', ')}
+      label={[item.name, statusLabel, value, interval, caption].filter(Boolean).join(', ')}
       onPress={() => router.push(`/service-items/${item.id}`)}
       onDelete={onDelete}
     />

@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 
+import { SearchButton } from '@/components/nav/search-button';
 import { Fab } from '@/components/ui/fab';
-import { IconButton } from '@/components/ui/icon-button';
 import { OptionSheet } from '@/components/ui/option-sheet';
 import { QueryView } from '@/components/ui/query-view';
 import { Screen } from '@/components/ui/screen';
@@ -22,7 +22,7 @@ const ADD_OPTIONS = [
   {
     value: '/service-items/starter',
     label: 'Start from a typical schedule',
-    description: 'Pick from the usual jobs for your coach',
+    description: 'The usual jobs for your coach',
     icon: 'list',
   },
 ] as const;
@@ -38,9 +38,7 @@ export function ServiceListScreen({ coach }: { coach: Coach }) {
       title="Service"
       subtitle={itemCount > 0 ? `${coach.name} · ${formatCount(itemCount, 'item')}` : coach.name}
       leading="none"
-      headerAction={
-        <IconButton label="Search" icon="search" onPress={() => router.push('/search')} />
-      }
+      headerAction={<SearchButton />}
       isScrollable={false}
       fab={<Fab label="Add service item" text="Item" onPress={() => setIsAddSheetOpen(true)} />}
     >

@@ -12,6 +12,7 @@ import { useSelectCoach } from '@/hooks/use-selected-coach';
 
 import { MissingItemScreen } from '../missing-item-screen';
 import { PendingScreen } from '../pending-screen';
+import { BaselineBanners } from './baseline-banners';
 import { BaselineSection } from './baseline-section';
 import { HistorySection } from './history-section';
 import { StatusCard } from './status-card';
@@ -51,6 +52,7 @@ export function ServiceDetailScreen({ id }: { id: string }) {
       footer={<Button label="Mark done" icon="checkmark-circle" onPress={openMaintenanceForm} />}
     >
       <StatusCard detail={detail} />
+      <BaselineBanners scheduled={detail.scheduled} />
       <TriggerSection detail={detail} />
       <BaselineSection detail={detail} />
       {item.notes.trim() !== '' && (

@@ -36,6 +36,7 @@ export function BaselineFields({ form: { control }, context, detail }: BaselineF
   );
 
   function describeEstimate(): string {
+    if (detail?.completionCount) return 'An entry in the history replaces any estimate.';
     const values = meters.flatMap((meter) => {
       const value = estimate[BASELINE_FIELDS[meter]];
       return value === null ? [] : formatReading(value, meter, coach.unit);
@@ -77,7 +78,7 @@ export function BaselineFields({ form: { control }, context, detail }: BaselineF
               ? 'Not sure, keep the estimate'
               : 'Not sure, start counting today'
           }
-          hint={isEstimated && !baselineEntry ? describeEstimate() : undefined}
+          hint={isEstimated ? describeEstimate() : undefined}
         />
         {!isEstimated && (
           <DateField

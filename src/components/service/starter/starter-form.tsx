@@ -84,7 +84,7 @@ export function StarterForm({ coach, initialData }: StarterFormProps) {
         <Banner
           icon="book"
           title="Check your manuals"
-          message="Intervals vary by model, and you can edit every one afterwards. Items count from an estimate until you enter when they were last done."
+          message="Intervals vary by model. You can edit them all later, and enter when each job was last done."
         />
       )}
       {groups.map((group) => (

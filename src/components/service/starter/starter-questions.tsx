@@ -7,6 +7,7 @@ import { useField } from '@/components/forms/use-field';
 import { Card } from '@/components/ui/card';
 import { RadioRow } from '@/components/ui/radio-row';
 import { RowGroup } from '@/components/ui/row-group';
+import { SectionHeader } from '@/components/ui/section-header';
 import type { Coach } from '@/lib/records/coach';
 import type { StarterSchedule, StarterValues } from '@/lib/service/starter-form';
 import { getMeterUnit, type Meter } from '@/lib/units';
@@ -44,6 +45,7 @@ export function StarterQuestions({ control, coach, missingMeters }: StarterQuest
 
   return (
     <>
+      <SectionHeader title="Your coach" />
       <FieldFrame ref={frameRef} error={error}>
         <RowGroup>
           {COACH_OPTIONS.map(({ value, ...option }) => (
