@@ -33,7 +33,8 @@ export function useAttachmentPicker({ allowsMultiple, onAdd }: AttachmentPickerO
   const { isRunning, fraction, runTask, cancel } = useLongTask();
   const [fileCount, setFileCount] = useState(0);
   const [problem, setProblem] = useState<PickerProblem | null>(null);
-  // A system picker rejects a second request while it is open, as after a double tap.
+  const [isPicking, setIsPicking] = useState(false);
+  // A system picker rejects a second request, and state updates too late to stop a double tap.
   const isPickingRef = useRef(false);
 
   /** Resolves to the message of a failure, or to null. */
@@ -82,6 +83,7 @@ export function useAttachmentPicker({ allowsMultiple, onAdd }: AttachmentPickerO
   function openSource(source: AttachmentSource) {
     if (isPickingRef.current) return;
     isPickingRef.current = true;
+    setIsPicking(true);
     setProblem(null);
     const pickFromSource = { camera: openCamera, photos: pickPhotos, files: pickFiles }[source];
     void pickFromSource()
@@ -91,6 +93,7 @@ export function useAttachmentPicker({ allowsMultiple, onAdd }: AttachmentPickerO
       })
       .finally(() => {
         isPickingRef.current = false;
+        setIsPicking(false);
       });
   }
 
@@ -100,6 +103,8 @@ export function useAttachmentPicker({ allowsMultiple, onAdd }: AttachmentPickerO
   }
 
   return {
+    /** True while a permission prompt or a system picker may hold the foreground. */
+    isPicking,
     isCameraOpen,
     progress: isRunning ? { fileCount, fraction, cancel } : null,
     problem,
