@@ -19,10 +19,11 @@ interface HeroReadingProps {
   coach: Coach;
   meter: Meter;
   reading: Reading | null;
+  isCompact: boolean;
   onUpdate: () => void;
 }
 
-export function HeroReading({ coach, meter, reading, onUpdate }: HeroReadingProps) {
+export function HeroReading({ coach, meter, reading, isCompact, onUpdate }: HeroReadingProps) {
   const { formatNumber } = useFormat();
   const today = useToday();
   const meterLabel = getMeterLabel(meter, coach);
@@ -43,7 +44,7 @@ export function HeroReading({ coach, meter, reading, onUpdate }: HeroReadingProp
         </View>
         <View style={styles.valueRow}>
           <Text
-            variant={valueText.length > MAX_DISPLAY_LENGTH ? 'title' : 'display'}
+            variant={isCompact || valueText.length > MAX_DISPLAY_LENGTH ? 'title' : 'display'}
             color="onHero"
             style={styles.value}
           >
@@ -58,7 +59,7 @@ export function HeroReading({ coach, meter, reading, onUpdate }: HeroReadingProp
       <ScalePressable
         label={isTowedDistance(meter, coach) ? updateLabel : `${updateLabel}, ${meterLabel}`}
         onPress={onUpdate}
-        style={styles.button}
+        style={[styles.button, isCompact && styles.compactButton]}
       >
         <Text variant="labelStrong" color="onHero" isCentered>
           {updateLabel}
@@ -88,4 +89,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.pill,
     backgroundColor: 'rgba(255, 255, 255, 0.14)',
   },
+  compactButton: { alignSelf: 'stretch', paddingHorizontal: spacing.xs },
 });

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { HeroCard } from '@/components/art/hero-card';
 import { Columns } from '@/components/ui/columns';
@@ -14,6 +14,9 @@ import type { Meter } from '@/lib/units';
 
 import { HeroReading } from './hero-reading';
 
+/** Below this window width, two readings fit side by side only in smaller type. */
+const COMPACT_WINDOW_WIDTH = 360;
+
 interface ReadingsHeroProps {
   coach: Coach;
   readings: CurrentReadings;
@@ -21,15 +24,17 @@ interface ReadingsHeroProps {
 }
 
 export function ReadingsHero({ coach, readings, onUpdate }: ReadingsHeroProps) {
+  const isCompact = useWindowDimensions().width < COMPACT_WINDOW_WIDTH;
   return (
     <HeroCard>
-      <Columns minColumnWidth={136}>
+      <Columns minColumnWidth={isCompact ? 116 : 136}>
         {listCoachMeters(coach).map((meter) => (
           <HeroReading
             key={meter}
             coach={coach}
             meter={meter}
             reading={readings[meter]}
+            isCompact={isCompact}
             onUpdate={() => onUpdate(meter)}
           />
         ))}

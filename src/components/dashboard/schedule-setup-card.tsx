@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Illustration } from '@/components/art/illustration';
 import { Button } from '@/components/ui/button';
@@ -7,12 +7,16 @@ import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
 import { spacing } from '@/constants/theme';
 
-/** Takes the place of the status counts until the coach has a service item. */
+/** On a shorter window the illustration would push the buttons out of view. */
+const MIN_ILLUSTRATED_HEIGHT = 800;
+
+/** Replaces the status counts until the coach has a service item. */
 export function ScheduleSetupCard() {
+  const { height, fontScale } = useWindowDimensions();
   return (
     <Card>
       <View style={styles.introduction}>
-        <Illustration name="service" />
+        {height >= MIN_ILLUSTRATED_HEIGHT * fontScale && <Illustration name="service" />}
         <Text role="heading" variant="headline" isCentered>
           Never miss a service
         </Text>

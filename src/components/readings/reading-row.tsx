@@ -22,8 +22,7 @@ function getAppearance({ source, entry }: HistoryReading) {
 
 function getBadge({ isCurrent, isCorrected }: HistoryReading) {
   if (isCurrent) return { label: 'Current', icon: 'checkmark-circle', tone: 'ok' } as const;
-  if (isCorrected)
-    return { label: 'Corrected, not counted', icon: 'alert-circle', tone: 'dueSoon' } as const;
+  if (isCorrected) return { label: 'Not counted', icon: 'alert-circle', tone: 'dueSoon' } as const;
   return null;
 }
 

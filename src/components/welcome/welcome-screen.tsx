@@ -12,8 +12,8 @@ import { radius, sizes, spacing } from '@/constants/theme';
 import { useArchivePicker } from '@/hooks/archive/use-archive-picker';
 import { useTheme } from '@/hooks/use-theme';
 
-/** The part of the scene from the mountain peak down, which the wordmark stays clear of. */
-const LANDSCAPE_HEIGHT = 250;
+/** The scene from the mountain peak down, as a share of its width. The wordmark stays above it. */
+const LANDSCAPE_HEIGHT = '68%';
 
 export function WelcomeScreen() {
   const { colors } = useTheme();
@@ -76,7 +76,7 @@ const styles = StyleSheet.create({
   panel: {
     alignItems: 'center',
     marginTop: -radius.sheet,
-    paddingHorizontal: 20,
+    paddingHorizontal: spacing.gutter,
     paddingTop: spacing.xl,
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
