@@ -25,10 +25,7 @@ interface LogListProps {
 }
 
 export function LogList({ coach, filter, emptyState }: LogListProps) {
-  const { data, isError, isEnabled, isFetching, hasNextPage, fetchNextPage, refetch } = useLogPages(
-    coach,
-    filter,
-  );
+  const { data, isError, loadNextPage, refetch } = useLogPages(coach, filter);
   const { locale, formatTotals } = useFormat();
   const confirm = useConfirm();
   const { showErrorToast } = useToast();
@@ -46,11 +43,6 @@ export function LogList({ coach, filter, emptyState }: LogListProps) {
     await deleteEntry(entry).catch((error: unknown) =>
       showErrorToast(error, "This entry couldn't be deleted. Try again."),
     );
-  }
-
-  function loadNextPage() {
-    // A fetched page marks all pages fresh, which would skip a pending or running reload after a write.
-    if (hasNextPage && isEnabled && !isFetching) void fetchNextPage();
   }
 
   function renderItem({ item }: ListRenderItemInfo<LogItem>) {
