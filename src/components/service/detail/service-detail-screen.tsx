@@ -2,11 +2,9 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 
 import { Button } from '@/components/ui/button';
-import { Card } from '@/components/ui/card';
 import { IconButton } from '@/components/ui/icon-button';
+import { NotesSection } from '@/components/ui/notes-section';
 import { Screen } from '@/components/ui/screen';
-import { SectionHeader } from '@/components/ui/section-header';
-import { Text } from '@/components/ui/text';
 import { useServiceDetail } from '@/hooks/service/use-service-queries';
 import { useSelectCoach } from '@/hooks/use-selected-coach';
 
@@ -55,14 +53,7 @@ export function ServiceDetailScreen({ id }: { id: string }) {
       <BaselineBanners scheduled={detail.scheduled} />
       <TriggerSection detail={detail} />
       <BaselineSection detail={detail} />
-      {item.notes.trim() !== '' && (
-        <>
-          <SectionHeader title="Notes" />
-          <Card>
-            <Text selectable>{item.notes}</Text>
-          </Card>
-        </>
-      )}
+      <NotesSection notes={item.notes} />
       <HistorySection
         detail={detail}
         onShowMore={() => setHistoryLimit(historyLimit + HISTORY_PAGE_SIZE)}
