@@ -1,9 +1,10 @@
+import { router } from 'expo-router';
+
+import { EmptyState } from '@/components/ui/empty-state';
 import { QueryView } from '@/components/ui/query-view';
 import { Screen } from '@/components/ui/screen';
 import { useLogbookSummary } from '@/hooks/backup/use-logbook-summary';
 import { hasRecords } from '@/lib/backup/backup-format';
-import { EmptyState } from '@/components/ui/empty-state';
-import { router } from 'expo-router';
 
 import { BackupForm } from './backup-form';
 

@@ -19,7 +19,7 @@ export function FileReviewRow({ file, isSelected, onChange, onView }: FileReview
   return (
     <CheckboxRow
       label={fileName}
-      description={entryDate ? `${entryName} · ${formatDate(entryDate)}` : formatSize(sizeBytes)}
+      description={entryDate ? `${entryName}\n${formatDate(entryDate)}` : formatSize(sizeBytes)}
       leading={<AttachmentThumbnail attachment={file} width={sizes.tile} height={sizes.tile} />}
       control={<IconButton label={`View ${fileName}`} icon="eye-outline" onPress={onView} />}
       value={isSelected}

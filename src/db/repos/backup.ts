@@ -84,8 +84,25 @@ export async function scanTable(
   } while (rows.length === BATCH_SIZE);
 }
 
-export async function deleteAllRows(db: SqlExecutor, tableName: string): Promise<void> {
-  await db.query(`DELETE FROM ${tableName}`);
+/**
+ * Empties `tableNames` in the given order, inside the caller's transaction. FTS5's `secure-delete`
+ * rewrites index pages for every row, so it is suspended, and `rebuild` erases the indexes whole.
+ */
+export async function deleteAllRows(tx: SqlExecutor, tableNames: string[]): Promise<void> {
+  const searchTables = await tx.query<{ name: string }>(
+    "SELECT name FROM pragma_table_list WHERE type = 'virtual'",
+  );
+  const runSearchCommand = (values: string) =>
+    tx.execute(
+      searchTables
+        .map(({ name }) => `INSERT INTO ${name} (${name}, rank) VALUES (${values});`)
+        .join(''),
+    );
+
+  await runSearchCommand("'secure-delete', 0");
+  for (const name of tableNames) await tx.execute(`DELETE FROM ${name}`);
+  await runSearchCommand("'rebuild', NULL");
+  await runSearchCommand("'secure-delete', 1");
 }
 
 /** A service item can hold the sequence of a deleted reading, which a new one must exceed. */

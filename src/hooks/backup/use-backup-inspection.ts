@@ -13,20 +13,24 @@ export function useBackupInspection(uri: string) {
   const [backup, setBackup] = useState<VerifiedBackup | null>(null);
   const [isEncrypted, setIsEncrypted] = useState(false);
 
-  async function openBackup(password: string | null) {
-    const result = await runTask((task) =>
+  function inspectFile(password: string | null) {
+    return runTask((task) =>
       readBackup({ uri, password }, task).catch((error: unknown) => {
         if (error instanceof PasswordError) return 'locked' as const;
         throw error;
       }),
     );
+  }
+
+  function storeResult(result: VerifiedBackup | 'locked' | null) {
     if (result === 'locked') setIsEncrypted(true);
     else setBackup(result);
     return { isPasswordRejected: result === 'locked' };
   }
 
-  const inspectFile = useEffectEvent(() => openBackup(null));
-  useEffect(() => void inspectFile(), []);
+  const openBackup = (password: string | null) => inspectFile(password).then(storeResult);
+  const openWithoutPassword = useEffectEvent(() => openBackup(null));
+  useEffect(() => void openWithoutPassword(), []);
 
   return { ...progress, backup, isEncrypted, openBackup };
 }

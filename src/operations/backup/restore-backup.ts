@@ -65,7 +65,7 @@ async function planFileWrites(
 async function replaceRecords(context: OperationContext, snapshot: Database, task: LongTask) {
   const tables = await listRecordTables(context);
   await context.db.runTransaction(async (tx) => {
-    for (const { name } of [...tables].reverse()) await deleteAllRows(tx, name);
+    await deleteAllRows(tx, tables.map(({ name }) => name).reverse());
     await raiseLastReadingSequence(tx, await getLastReadingSequence(snapshot));
     await scanSnapshot(snapshot, tables, task, ({ name, columns }, rows) =>
       insertRows(tx, name, columns, rows),
