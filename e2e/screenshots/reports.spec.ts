@@ -102,3 +102,12 @@ test('PDF history', async ({ app, page }) => {
   await expect(page.getByRole('button', { name: 'Cancel' })).toBeVisible();
   await app.captureScreen('pdf-history-progress');
 });
+
+test('PDF history error', async ({ app, page }) => {
+  await app.open({ hasSampleData: true, path: '/reports', today: TODAY });
+  await expect(page.getByText('Total spent')).toBeVisible();
+  await app.failDatabase(/FROM attachments/);
+  await page.getByRole('button', { name: 'PDF history' }).click();
+  await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
+  await app.captureScreen('pdf-history-error');
+});
