@@ -1,14 +1,10 @@
 import { html } from './markup';
-import {
-  getHistoryMeterLabel,
-  listHistoryMeters,
-  type HistoryOptions,
-  type ServiceHistory,
-} from './service-history';
+import type { HistoryOptions, ServiceHistory } from './service-history';
 import { formatDate } from '../date-format';
 import { formatMoney, formatTotals, sumByCurrency } from '../money';
 import { formatCount } from '../number-format';
 import { classifyReading } from '../readings/meter-history';
+import { getMeterLabel, listCoachMeters } from '../readings/meter-labels';
 import { getEntryPlace, type LogEntry } from '../records/log-entry';
 import { formatReading, type Meter } from '../units';
 
@@ -54,7 +50,7 @@ function renderEntry(
   options: HistoryOptions,
   locale: string,
 ) {
-  const meters = listHistoryMeters(history.coach);
+  const meters = listCoachMeters(history.coach);
   const hasNotes = options.hasNotes && entry.notes.trim() !== '';
   const notesColumnCount = 2 + meters.length + Number(options.hasCosts);
   return html`<tbody class="${hasNotes && isLongText(entry.notes) ? 'long-entry' : 'entry'}">
@@ -94,7 +90,7 @@ export function renderMaintenanceSection(
   const entryCount = formatCount(entries.length, locale, 'entry', 'entries');
   const totalCost = formatTotals(sumByCurrency(entries), locale);
   const renderMeterHeader = (meter: Meter) =>
-    html`<th class="number" style="width: 13%">${getHistoryMeterLabel(coach, meter)}</th>`;
+    html`<th class="number" style="width: 13%">${getMeterLabel(meter, coach)}</th>`;
   return html`${heading}
     <table>
       <thead>
@@ -102,7 +98,7 @@ export function renderMaintenanceSection(
           <th style="width: 14%">Date</th>
           <th>Work done</th>
           <th style="width: 20%">Vendor</th>
-          ${listHistoryMeters(coach).map(renderMeterHeader)}
+          ${listCoachMeters(coach).map(renderMeterHeader)}
           ${options.hasCosts && html`<th class="number" style="width: 14%">Cost</th>`}
         </tr>
       </thead>

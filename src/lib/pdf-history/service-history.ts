@@ -1,9 +1,8 @@
 import type { CalendarDate } from '../calendar-date';
 import type { MeterEvent } from '../readings/meter-history';
-import type { Coach } from '../records/coach';
 import type { LogEntry } from '../records/log-entry';
 import type { ServiceSchedule } from '../service/schedule';
-import { METERS, type Meter } from '../units';
+import type { Meter } from '../units';
 
 /** The printer holds the whole document in memory, with each photo as base64 text. */
 export const MAX_HISTORY_PHOTOS = 40;
@@ -36,13 +35,4 @@ export interface ServiceHistory extends ServiceSchedule {
   meterEvents: Record<Meter, MeterEvent[]>;
   /** Null unless receipts are included. */
   receipts: HistoryReceipts | null;
-}
-
-export function listHistoryMeters(coach: Coach): Meter[] {
-  return METERS.filter((meter) => meter === 'odometer' || coach.hasGenerator);
-}
-
-export function getHistoryMeterLabel(coach: Coach, meter: Meter): string {
-  if (meter === 'genHours') return 'Generator';
-  return coach.isTowable ? 'Distance towed' : 'Odometer';
 }

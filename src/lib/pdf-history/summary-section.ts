@@ -1,6 +1,7 @@
 import { html } from './markup';
-import { getHistoryMeterLabel, listHistoryMeters, type ServiceHistory } from './service-history';
+import type { ServiceHistory } from './service-history';
 import { formatDate } from '../date-format';
+import { getMeterLabel, listCoachMeters } from '../readings/meter-labels';
 import { describeCoach } from '../records/coach';
 import { formatReading, type Meter } from '../units';
 
@@ -13,7 +14,7 @@ function renderReading({ coach, readings }: ServiceHistory, meter: Meter, locale
   const reading = readings[meter];
   const formatValue = (value: number) => formatReading(value, meter, coach.unit, locale);
   return html`<div>
-    <dt>${getHistoryMeterLabel(coach, meter)}</dt>
+    <dt>${getMeterLabel(meter, coach)}</dt>
     <dd>${reading ? formatValue(reading.value) : 'Not recorded'}</dd>
     ${reading && html`<dd class="detail">As of ${formatDate(reading.date)}</dd>`}
     ${reading && reading.meterIndex > 0 && html`<dd class="detail">${formatValue(reading.lifetimeValue)} with earlier meters</dd>`}
@@ -34,7 +35,7 @@ function renderReplacements({ coach, meterEvents }: ServiceHistory, meter: Meter
 /** The coach, its VIN, its current readings and any replaced meters. */
 export function renderSummary(history: ServiceHistory, locale: string) {
   const { coach, today } = history;
-  const meters = listHistoryMeters(coach);
+  const meters = listCoachMeters(coach);
   return html`<header>
       <p class="eyebrow">Service history · ${formatDate(today)}</p>
       <h1>${coach.name}</h1>

@@ -43,7 +43,7 @@ async function exportText(overrides: Partial<HistoryOptions> = {}) {
 
 it('states the VIN and the current readings', async () => {
   expect(await exportText()).toContain(
-    'VIN 4UZACJDT5MCMX1234 Odometer 10,000 mi As of Jan 10, 2027 Generator 1,240 h',
+    'VIN 4UZACJDT5MCMX1234 Odometer 10,000 mi As of Jan 10, 2027 Generator hours 1,240 h',
   );
 });
 
