@@ -80,3 +80,22 @@ test('deleting the only coach returns to first run', async ({ app, page }) => {
 
   await expect(getButton(page, 'Add your coach')).toBeVisible();
 });
+
+test('each row of More opens its screen', async ({ app, page }) => {
+  await app.open({ hasSampleData: true, path: '/more' });
+  const titles = [
+    'Wallet',
+    'Contacts',
+    'Documents',
+    'Reading history',
+    'Transfer coach',
+    'Coaches',
+    'Settings',
+  ];
+
+  for (const title of titles) {
+    await getButton(page, new RegExp(`^${title},`)).click();
+    await expect(page.getByRole('heading', { name: title, exact: true })).toBeVisible();
+    await getButton(page, /^(Back|Close)$/).click();
+  }
+});

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { FormPlaceholder } from '@/components/entries/form-placeholder';
+import { PendingScreen } from '@/components/service/pending-screen';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Screen } from '@/components/ui/screen';
 import { useCurrentReadings } from '@/hooks/readings/use-current-readings';
@@ -21,6 +21,6 @@ export function EditCoachScreen({ id }: { id: string }) {
       </Screen>
     );
   }
-  if (!query.data) return <FormPlaceholder title="Edit coach" query={query} />;
+  if (!query.data) return <PendingScreen title="Edit coach" query={query} />;
   return <CoachForm saved={{ coach, readings: query.data }} />;
 }

@@ -74,10 +74,7 @@ export function ReadingHistoryScreen({ coach }: { coach: Coach }) {
             data={readings}
             keyExtractor={({ sequence }) => String(sequence)}
             renderItem={renderReading}
-            onEndReached={() => {
-              if (query.hasNextPage && query.isEnabled && !query.isFetching)
-                void query.fetchNextPage();
-            }}
+            onEndReached={query.loadNextPage}
             ListEmptyComponent={
               <EmptyState
                 title="No readings yet"
