@@ -24,14 +24,15 @@ function isSlogan(phrase: string): boolean {
   );
 }
 
-function canBeCompany(phrase: string): boolean {
+function canBeCompany(phrase: string, domainNames: string[]): boolean {
   if (hasWordIn(phrase, LEGAL_FORM_WORDS) && !/\bCO \d{5}|, CO$/.test(phrase)) return true;
   const wordCount = splitWords(phrase).length;
+  const hasBusinessDomain = hasWordIn(phrase, BUSINESS_WORDS) && matchesDomain(phrase, domainNames);
   return (
     wordCount > 0 &&
     wordCount <= MAX_WORD_COUNT &&
     !isAddress(phrase) &&
-    !isJobTitle(phrase) &&
+    (!isJobTitle(phrase) || hasBusinessDomain) &&
     !isSlogan(phrase)
   );
 }
@@ -69,7 +70,7 @@ export function findCompany(
   const isPersonalCard =
     !hasJobTitle && phrases.some((phrase) => hasWordIn(phrase, PERSONAL_CARD_WORDS));
   const isEligible = (phrase: string) =>
-    canBeCompany(phrase) &&
+    canBeCompany(phrase, domainNames) &&
     !person?.phrases.includes(phrase) &&
     (!isPersonalCard || hasWordIn(phrase, LEGAL_FORM_WORDS));
   const candidates = joinLogoLines(phrases.map((phrase) => (isEligible(phrase) ? phrase : null)));

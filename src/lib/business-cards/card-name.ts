@@ -11,7 +11,7 @@ export interface PersonName {
 
 const HONORIFIC_PATTERN = /^(?:dr|mr|mrs|ms|rev|capt|col|ing|lic|dra)\.? /i;
 const CREDENTIAL_PATTERN =
-  /(?:,? (?:DVM|D\.V\.M\.|MD|M\.D\.|DDS|CPA|Ph\.?D\.?|Esq\.?|RN|CFP|CIC|MBA|P\.?E\.?))+$/;
+  /(?:,? (?:DVM|D\.V\.M\.|MD|M\.D\.|DDS|CPA|Ph\.?D\.?|Esq\.?|RN|FNP|LMT|CFP|CIC|MBA|P\.?E\.?))+$/;
 const CONJUNCTION_PATTERN = / (?:&|\+|and|et|y|und) /i;
 const FAMILY_PATTERN = /^the (\S+)(?: family)?$/i;
 const NAME_WORD_PATTERN = /^["“(]?[A-Z\u00c0-\u00de\u0100-\u024f][A-Za-z\u00c0-\u024f'.-]*["”),]?$/;
@@ -61,6 +61,7 @@ function scoreName(phrases: string[], index: number, email: string | null, domai
     [precedesJobTitle, 2],
     [isJobTitle(phrases[index - 1] ?? ''), 1],
     [matchesDomain(name, domainNames) && !hasGivenName, -2],
+    [CONJUNCTION_PATTERN.test(name) && !hasGivenName, -1],
     [name.includes(','), -2],
     [!name.includes(' '), -2],
     [hasWordIn(name, BUSINESS_WORDS), isInMailbox && hasGivenName ? -4 : -5],

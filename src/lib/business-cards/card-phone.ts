@@ -33,7 +33,13 @@ const ZIP_CODE_PATTERN = /^\d{5}-\d{4}$/;
 
 type PhoneKind = (typeof LABEL_PATTERNS)[number][0] | 'unlabelled';
 
-const KINDS_BY_PREFERENCE: PhoneKind[] = ['mobile', 'direct', 'voice', 'unlabelled', 'tollFree'];
+/** Within a group, the first printed number wins. */
+const KIND_GROUPS_BY_PREFERENCE: PhoneKind[][] = [
+  ['mobile'],
+  ['direct'],
+  ['voice', 'unlabelled'],
+  ['tollFree'],
+];
 
 interface PrintedPhone {
   number: string;
@@ -98,8 +104,8 @@ export function findPhone(lines: string[]): string | null {
   const phones = applyDetachedLabels(lines, lines.flatMap(readPhones)).filter(
     ({ number }) => toCallUrl(number) !== null && !ZIP_CODE_PATTERN.test(number),
   );
-  const [preferredPhone] = KINDS_BY_PREFERENCE.flatMap((kind) =>
-    phones.filter((phone) => phone.kind === kind),
+  const [preferredPhone] = KIND_GROUPS_BY_PREFERENCE.flatMap((kinds) =>
+    phones.filter(({ kind }) => kinds.includes(kind)),
   );
   return preferredPhone?.number ?? null;
 }

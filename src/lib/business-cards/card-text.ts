@@ -75,7 +75,7 @@ export function splitPhrases(lines: string[]): string[] {
 
 const ADDRESS_PATTERNS = [
   /^\d+[a-z]?,? .*\b(?:st|street|ave|avenue|rd|road|dr|drive|blvd|boulevard|hwy|highway|ln|lane|way|loop|trail|pkwy|parkway|ct|court|rue|route|chemin)\b/i,
-  /\b(?:box|pmb|suite|ste|unit|exit|hwy|highway|lic|license)\b\W*\d/i,
+  /\b(?:box|pmb|suite|ste|unit|site|lot|exit|hwy|highway|lic|license)\b\W*\d/i,
   /\d{4,}/,
   /\b[A-Z]\d[A-Z] ?\d[A-Z]\d\b/,
   /, [A-Z]{2}\.?$/,

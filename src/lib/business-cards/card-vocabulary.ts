@@ -5,14 +5,17 @@ export function createWordSet(words: string): ReadonlySet<string> {
 }
 
 export const JOB_TITLE_WORDS = createWordSet(`
-  accountant adjuster administrator advisor adviser agent analyst architect artist assistant
-  associate attorney author broker ceo cfo chef conseiller conseillere consultant coo coordinator
-  cto dentist designer developer directeur director directora directrice electrician engineer
-  estimator executive foreman founder gerant gerante gerente geschaftsfuhrer host hosts inhaber
-  inspector installer instructor lead manager mechanic mecanico mgr officer operator operators owner
-  owners partner pharmacist photographer planner president principal propietaria propietario
-  proprietaire proprietor ranger realtor rep representative secretary specialist superintendent
-  supervisor technician technicien treasurer veterinarian vp welder writer
+  accountant adjuster administrator adviser advisor agent analyst appraiser architect artist
+  assistant associate attorney author broker carpenter ceo cfo chairman chef chiropractor clerk
+  concierge conseiller conseillere consultant contractor coo coordinator counsel cto dentist
+  designer developer directeur director directora directrice dispatcher electrician engineer
+  estimator executive foreman founder gerant gerante gerente geschaftsfuhrer groomer guide handyman
+  harbormaster host hosts inhaber inspector installer instructor lead locksmith manager mecanico
+  mechanic mgr notary nurse officer operator operators owner owners partner pharmacist photographer
+  physician planner plumber president principal producer propietaria propietario proprietaire
+  proprietor ranger realtor rep representative salesman secretary specialist stylist superintendent
+  supervisor technician technicien therapist trainer treasurer veterinarian vp weighmaster welder
+  writer
 `);
 
 export const LEGAL_FORM_WORDS = createWordSet(`
@@ -20,30 +23,33 @@ export const LEGAL_FORM_WORDS = createWordSet(`
 `);
 
 export const BUSINESS_WORDS = createWordSet(`
-  adventures agency animal appliance associates association auto automotive awning awnings bakery
-  bank barbecue battery bbq bistro boats body brewery brewing brothers cabins cafe camp camper
-  campers campground camping care center centre charters chassis clinic club coach coaches coffee
-  collision construction consulting creations dental department design designs detail detailing
-  diesel diner electric electrical electronics energy engineering enterprises excursions expeditions
-  fabrication farm farms financial gallery garage generator generators glass grill group guides
-  hardware hitch hospital industries inn inspection inspections insurance interiors kitchen law
-  lodge marina marine market media motorhomes motors museum mutual office outfitters park partners
-  parts pharmacy photography plumbing pottery power propane properties ranch realty recovery rental
-  rentals repair repairs resort restaurant restaurante roofing rv rvs sales salon service services
-  shop solar solutions sons storage store studio supply systems taller tech technologies tire tires
-  tours towing trailer trailers transport travel truck upholstery veterinary vineyard vineyards wash
-  welding winery wireless woodworks works
+  adventures agency alignment animal appliance associates association auto automotive awning awnings
+  bakery bank barbecue battery bbq bistro boats body brake brakes brewery brewing brothers bureau
+  cabins cafe camp camper campers campground camping canvas care casino center centre charters
+  chassis clinic club coach coaches coffee collision construction consulting creations dealership
+  dental department design designs detail detailing diesel diner electric electrical electronics
+  energy engineering enterprises equipment excursions expeditions express fabrication farm farms
+  financial fuel gallery garage generator generators glass grill grooming group guides hardware
+  heating hitch hospital hotel industries inn inspection inspections insurance interiors kennel
+  kitchen law lodge lube machine management manufacturing marina marine market media motel
+  motorhomes motors motorsports museum mutual office outdoor outdoors outfitters paint park partners
+  parts pet pharmacy photography plumbing pottery power products propane properties pumping ranch
+  realty recovery refrigeration renovations rental rentals repair repairs resort restaurant
+  restaurante roofing rv rvs sales salon satellite scale septic service services shop solar
+  solutions sons storage store studio supply suspension systems taller tech technologies tire tires
+  tours towing trailer trailers transmission transport travel truck union upholstery veterinary
+  vineyard vineyards wash welding windshield winery wireless woodworks works
 `);
 
 /** With business words, these describe a trade and name no one. */
 export const DESCRIPTIVE_WORDS = createWordSet(`
-  24 and certified complete custom emergency full general heavy hour installation maintenance mobile
-  of professional quality roadside site state the
+  24 air and certified complete custom emergency full gas general heavy hour installation
+  maintenance mobile new of professional quality roadside site state the used
 `);
 
 export const SLOGAN_WORDS = createWordSet(`
-  appointment ask call every find follow insured licensed open our serving since specializing us
-  visit we welcome you your
+  appointment ask call daily every find follow insured licensed our serving since specializing us
+  visit we welcome year you your
 `);
 
 export const PERSONAL_CARD_WORDS = createWordSet(`
