@@ -1,6 +1,7 @@
 import type { OperationContext } from '@/operations/context';
 
 import { addSampleAttachments } from './attachments';
+import { addSampleContacts, addSampleWallet } from './personal';
 import { addSampleCoach } from './sample-coach';
 import { addSampleService } from './service';
 import { addSampleTravel } from './travel';
@@ -11,4 +12,6 @@ export async function loadSampleData(context: OperationContext): Promise<void> {
   await addSampleService(coach);
   await addSampleTravel(coach);
   await addSampleAttachments(coach);
+  await addSampleWallet(context);
+  await addSampleContacts(context);
 }
