@@ -3,7 +3,7 @@
  * returns null for text that is not a value of its kind, so stored text never selects the scheme.
  */
 
-const EXTENSION_PATTERN = /[\s,]*(?:ext\.?|x)\s*(\d{1,6})$/i;
+const EXTENSION_PATTERN = /[\s,]*(?:ext\.?|[x,;])\s*(\d{1,6})$/i;
 const PHONE_PATTERN = /^\+?\d{3,15}$/;
 /** Letters are accepted only in a toll-free number. Elsewhere they are a remark, such as `cell`. */
 const VANITY_PHONE_PATTERN = /^(?:\+?1[ .-]?)?\(?8\d\d\)?[ .-]?[a-z\d][a-z\d.-]{6,}$/i;

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ScalePressable } from '@/components/ui/scale-pressable';
@@ -14,10 +14,12 @@ interface CardPhotoGridProps {
   photos: AttachmentDraft[];
   canShare?: boolean;
   onRemove?: (id: string) => void;
+  /** Fills the cell after the last photo. */
+  children?: ReactNode;
 }
 
 /** Card photos, two to a row. Each opens full screen, and the viewer closes with the grid. */
-export function CardPhotoGrid({ photos, canShare, onRemove }: CardPhotoGridProps) {
+export function CardPhotoGrid({ photos, canShare, onRemove, children }: CardPhotoGridProps) {
   const [viewedId, setViewedId] = useState<string | null>(null);
   return (
     <View style={styles.grid}>
@@ -36,6 +38,7 @@ export function CardPhotoGrid({ photos, canShare, onRemove }: CardPhotoGridProps
           )}
         </ScalePressable>
       ))}
+      {children ? <View style={styles.cell}>{children}</View> : null}
       {viewedId !== null && (
         <AttachmentViewer
           attachments={photos}

@@ -1,10 +1,12 @@
 import { useController, type Control } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
 
 import { AttachmentPickerFeedback } from '@/components/attachments/attachment-picker-feedback';
 import { CardPhotoGrid } from '@/components/attachments/card-photo-grid';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { ButtonRow } from '@/components/ui/button-row';
+import { spacing } from '@/constants/theme';
 import type { CardScan, ScanOutcome } from '@/hooks/contacts/use-card-scan';
 import type { ContactFormOutput, ContactFormValues } from '@/lib/contacts/contact-form';
 
@@ -25,6 +27,8 @@ const OUTCOME_BANNERS = {
   },
 } as const satisfies Record<ScanOutcome, object>;
 
+const BUTTON_PROPS = { variant: 'tinted', isCompact: true } as const;
+
 interface CardScanSectionProps {
   control: Control<ContactFormValues, unknown, ContactFormOutput>;
   scan: CardScan;
@@ -34,32 +38,46 @@ interface CardScanSectionProps {
 export function CardScanSection({ control, scan: { picker, outcome } }: CardScanSectionProps) {
   const { value: photos, onChange } = useController({ control, name: 'photos' }).field;
   const hasPhotos = photos.length > 0;
+  const scanButton = (
+    <Button
+      label="Scan card"
+      icon="scan"
+      {...BUTTON_PROPS}
+      onPress={() => picker.openSource('camera')}
+    />
+  );
+  const libraryButton = (
+    <Button
+      label="Choose photo"
+      icon="images"
+      {...BUTTON_PROPS}
+      onPress={() => picker.openSource('photos')}
+    />
+  );
   return (
     <>
-      <ButtonRow>
-        <Button
-          label="Scan card"
-          icon="scan"
-          variant="tinted"
-          isCompact
-          onPress={() => picker.openSource('camera')}
-        />
-        <Button
-          label="Choose photo"
-          icon="images"
-          variant="tinted"
-          isCompact
-          onPress={() => picker.openSource('photos')}
-        />
-      </ButtonRow>
-      <AttachmentPickerFeedback picker={picker} cameraTitle="Scan card" hasCardGuide />
-      {hasPhotos && (
+      {hasPhotos ? (
         <CardPhotoGrid
           photos={photos}
           onRemove={(id) => onChange(photos.filter((photo) => photo.id !== id))}
-        />
+        >
+          <View style={styles.buttonColumn}>
+            {scanButton}
+            {libraryButton}
+          </View>
+        </CardPhotoGrid>
+      ) : (
+        <ButtonRow>
+          {scanButton}
+          {libraryButton}
+        </ButtonRow>
       )}
+      <AttachmentPickerFeedback picker={picker} cameraTitle="Scan card" hasCardGuide />
       {hasPhotos && outcome !== null && <Banner {...OUTCOME_BANNERS[outcome]} />}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  buttonColumn: { flexGrow: 1, justifyContent: 'center', gap: spacing.md },
+});

@@ -2,13 +2,14 @@ import { ListRow } from '@/components/ui/list-row';
 import { RowGroup } from '@/components/ui/row-group';
 import { Text } from '@/components/ui/text';
 import { formatDate } from '@/lib/date-format';
+import { formatPhone } from '@/lib/phone-format';
 import type { Contact } from '@/lib/records/contact';
 
 /** The stored values, selectable so that they can be copied. */
 export function ContactDetails({ contact }: { contact: Contact }) {
   const { phone, email, website, metPlace, metDate } = contact;
   const details = [
-    { label: 'Phone', value: phone, icon: 'call-outline' },
+    { label: 'Phone', value: phone && formatPhone(phone), icon: 'call-outline' },
     { label: 'Email', value: email, icon: 'mail-outline' },
     { label: 'Website', value: website, icon: 'globe-outline' },
     { label: 'Where you met', value: metPlace, icon: 'location-outline' },

@@ -12,6 +12,7 @@ import { useToast } from '@/context/toast';
 import { useContactPages, useDeleteContact } from '@/hooks/contacts/use-contacts';
 import {
   getContactDeletionPrompt,
+  getContactSubtitle,
   toContactListItems,
   type ContactListItem,
   type ContactSummary,
@@ -25,8 +26,7 @@ interface ContactListProps {
 }
 
 export function ContactList({ searchText, emptyState }: ContactListProps) {
-  const { data, isError, isEnabled, isFetching, hasNextPage, fetchNextPage, refetch } =
-    useContactPages(searchText);
+  const { data, isError, loadNextPage, refetch } = useContactPages(searchText);
   const confirm = useConfirm();
   const { showErrorToast } = useToast();
   const deleteContact = useDeleteContact();
@@ -44,11 +44,6 @@ export function ContactList({ searchText, emptyState }: ContactListProps) {
     );
   }
 
-  function loadNextPage() {
-    // A fetched page marks all pages fresh, which would skip a pending reload after a write.
-    if (hasNextPage && isEnabled && !isFetching) void fetchNextPage();
-  }
-
   function renderItem({ item }: ListRenderItemInfo<ContactListItem>) {
     if (item.kind === 'heading') return <SectionHeader title={item.letter} />;
     const { contact } = item;
@@ -58,9 +53,7 @@ export function ContactList({ searchText, emptyState }: ContactListProps) {
           key={contact.id}
           leading={<ContactAvatar name={contact.name} />}
           title={contact.name}
-          subtitle={
-            contact.company ?? (contact.metPlace ? `Met at ${contact.metPlace}` : contact.phone)
-          }
+          subtitle={getContactSubtitle(contact)}
           hasChevron
           onPress={() => router.push(`/contacts/${contact.id}`)}
           onDelete={() => void confirmAndDelete(contact)}

@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 
+import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Fab } from '@/components/ui/fab';
-import { IconButton } from '@/components/ui/icon-button';
 import { Screen } from '@/components/ui/screen';
 import { SearchField } from '@/components/ui/search-field';
 import { useServices } from '@/context/services';
@@ -53,7 +53,7 @@ export function ContactsScreen() {
         hasContacts ? formatCount(contactCount, locale, 'contact') : 'People you meet on the road'
       }
       isScrollable={false}
-      headerAction={hasContacts && <IconButton {...SCAN_ACTION} />}
+      headerAction={hasContacts && <Button {...SCAN_ACTION} variant="tinted" isCompact />}
       toolbar={
         hasContacts && (
           <SearchField label="Search contacts" value={searchText} onChangeText={setSearchText} />

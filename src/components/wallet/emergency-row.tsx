@@ -5,13 +5,15 @@ import { IconButton } from '@/components/ui/icon-button';
 import { ListRow } from '@/components/ui/list-row';
 import { useOpenLink } from '@/hooks/use-open-link';
 import { useToday } from '@/hooks/use-today';
+import { formatPhone } from '@/lib/phone-format';
 import type { WalletItem } from '@/lib/records/wallet-item';
 import { getCardFooter } from '@/lib/wallet/wallet-text';
 
 export function EmergencyRow({ item }: { item: WalletItem }) {
   const openLink = useOpenLink();
   const { badge } = getCardFooter(item, useToday());
-  const { id, title, phone } = item;
+  const { id, title } = item;
+  const phone = item.phone && formatPhone(item.phone);
   return (
     <ListRow
       icon="medkit"

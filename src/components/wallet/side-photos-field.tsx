@@ -39,6 +39,7 @@ export function SidePhotosField({ sidePhotos }: { sidePhotos: SidePhotos }) {
   return (
     <>
       <SectionHeader title="Photos" />
+      <AttachmentPickerFeedback picker={picker} cameraTitle={title} hasCardGuide />
       <View style={styles.slots}>
         {CARD_SIDES.map((side) => (
           <SidePhotoSlot
@@ -49,7 +50,6 @@ export function SidePhotosField({ sidePhotos }: { sidePhotos: SidePhotos }) {
           />
         ))}
       </View>
-      <AttachmentPickerFeedback picker={picker} cameraTitle={title} hasCardGuide />
       <OptionSheet
         isOpen={isSheetOpen}
         title={title}

@@ -30,7 +30,7 @@ export function WalletCard({ item, isRevealed = false, isLarge = false }: Wallet
     >
       <View aria-hidden style={styles.ridge}>
         <Svg width={640} height={84} viewBox="0 0 640 84">
-          <Circle cx={566} cy={24} r={18} fill="white" opacity={0.1} />
+          <Circle cx={574} cy={14} r={14} fill="white" opacity={0.1} />
           <Path d="M360 84l84-34 48-32 46 32 34-16 34 18 34-14v46Z" fill="black" opacity={0.14} />
           <Path d="M0 78q150-12 300-3 100-14 190-5t150 0v14H0Z" fill="black" opacity={0.14} />
         </Svg>

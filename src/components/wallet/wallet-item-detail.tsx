@@ -10,6 +10,7 @@ import { Screen } from '@/components/ui/screen';
 import { SectionHeader } from '@/components/ui/section-header';
 import { useOpenLink } from '@/hooks/use-open-link';
 import { useWalletReveal } from '@/hooks/wallet/use-wallet-reveal';
+import { formatPhone } from '@/lib/phone-format';
 import { requiresUnlock, type WalletItem } from '@/lib/records/wallet-item';
 import { WALLET_KIND_LABELS } from '@/lib/wallet/wallet-text';
 
@@ -19,7 +20,8 @@ import { WalletCard } from './wallet-card';
 export function WalletItemDetail({ item }: { item: WalletItem }) {
   const { isRevealed, isLocked, revealItem, concealItem } = useWalletReveal(item);
   const openLink = useOpenLink();
-  const { id, kind, phone, photos, notes } = item;
+  const { id, kind, photos, notes } = item;
+  const phone = item.phone && formatPhone(item.phone);
   const showsPhotosAndNotes = isRevealed || !requiresUnlock(item);
 
   async function openForm() {

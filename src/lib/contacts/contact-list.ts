@@ -1,3 +1,4 @@
+import { formatPhone } from '../phone-format';
 import type { Contact } from '../records/contact';
 
 export interface ContactCursor {
@@ -28,6 +29,12 @@ export function toContactListItems(pages: ContactPage[]): ContactListItem[] {
     const row = { kind: 'contact', key: contact.id, contact, isFirst, isLast } as const;
     return isFirst ? [{ kind: 'heading', key: `heading-${letter}`, letter }, row] : [row];
   });
+}
+
+export function getContactSubtitle({ company, metPlace, phone }: ContactSummary): string | null {
+  if (company !== null) return company;
+  if (metPlace !== null) return `Met at ${metPlace}`;
+  return phone && formatPhone(phone);
 }
 
 export function getContactDeletionPrompt({ name }: Pick<Contact, 'name'>) {
