@@ -1,10 +1,11 @@
+import fc from 'fast-check';
+
 import { ADDITIONAL_CARDS } from '@test/business-cards/additional-cards';
 import { scoreCardSamples } from '@test/business-cards/card-sample';
 import { INTERNATIONAL_CARDS } from '@test/business-cards/international-cards';
 import { MIXED_CARDS } from '@test/business-cards/mixed-cards';
 import { TRADE_CARDS } from '@test/business-cards/trade-cards';
 import { TRAVELLER_CARDS } from '@test/business-cards/traveller-cards';
-import fc from 'fast-check';
 
 import { parseBusinessCard } from './business-card-parser';
 import { contactFieldsSchema } from './records/contact';

@@ -1,9 +1,10 @@
+import { screen } from '@testing-library/react-native';
+
 import { buildPhotoBytes } from '@test/fakes/fake-images';
 import { addContact } from '@test/personal-records';
 import { renderApp } from '@test/render-app';
 import { openTestLogbook, type TestContext } from '@test/test-logbook';
 import { pressButton, typeInto } from '@test/user-actions';
-import { screen } from '@testing-library/react-native';
 
 const CARD_TEXT = 'Canyon Diesel, Inc.\nDana Whitfield\nCell 928-555-0187';
 

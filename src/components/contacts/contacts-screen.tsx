@@ -1,9 +1,11 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Fab } from '@/components/ui/fab';
+import { IconButton } from '@/components/ui/icon-button';
 import { Screen } from '@/components/ui/screen';
 import { SearchField } from '@/components/ui/search-field';
 import { useServices } from '@/context/services';
@@ -25,9 +27,18 @@ const ADD_ACTION = {
 
 export function ContactsScreen() {
   const { locale } = useServices().region;
+  const { fontScale } = useWindowDimensions();
   const [searchText, setSearchText] = useState('');
   const contactCount = useContactCount().data ?? 0;
   const hasContacts = contactCount > 0;
+
+  // At a larger font size, the button's text leaves no room for the title.
+  const scanButton =
+    fontScale > 1 ? (
+      <IconButton {...SCAN_ACTION} />
+    ) : (
+      <Button {...SCAN_ACTION} variant="tinted" isCompact />
+    );
 
   const emptyState = hasContacts ? (
     <EmptyState
@@ -53,7 +64,7 @@ export function ContactsScreen() {
         hasContacts ? formatCount(contactCount, locale, 'contact') : 'People you meet on the road'
       }
       isScrollable={false}
-      headerAction={hasContacts && <Button {...SCAN_ACTION} variant="tinted" isCompact />}
+      headerAction={hasContacts && scanButton}
       toolbar={
         hasContacts && (
           <SearchField label="Search contacts" value={searchText} onChangeText={setSearchText} />

@@ -9,6 +9,8 @@ import type { CardSide } from '@/lib/records/wallet-item';
 import type { WalletFormOutput, WalletFormValues } from '@/lib/wallet/wallet-form';
 import { CARD_SIDE_LABELS } from '@/lib/wallet/wallet-text';
 
+import { usePickerExemption } from './use-wallet-reveal';
+
 export type SidePhotos = ReturnType<typeof useSidePhotos>;
 
 /** Edits the front and back photos of `form`. They are never put through text recognition. */
@@ -27,6 +29,7 @@ export function useSidePhotos(form: UseFormReturn<WalletFormValues, unknown, Wal
   }
 
   const picker = usePhotoPicker(setPickedPhoto);
+  usePickerExemption(picker.isPicking);
 
   return {
     photos,

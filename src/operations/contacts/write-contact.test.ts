@@ -1,7 +1,6 @@
+import { loadContactPage } from '@/db/repos/contacts';
 import { addContact } from '@test/personal-records';
 import { openTestLogbook, writeAttachmentDraft, type TestContext } from '@test/test-logbook';
-
-import { loadContactPage } from '@/db/repos/contacts';
 
 import { deleteContact } from './write-contact';
 

@@ -1,3 +1,5 @@
+import { findWalletItem } from '@/db/repos/wallet-items';
+import { addDays } from '@/lib/calendar-date';
 import { addWalletItem } from '@test/personal-records';
 import {
   addCoach,
@@ -7,12 +9,9 @@ import {
   type TestContext,
 } from '@test/test-logbook';
 
-import { findWalletItem } from '@/db/repos/wallet-items';
-import { addDays } from '@/lib/calendar-date';
-
+import { deleteWalletItem } from './write-wallet-item';
 import { syncReminders } from '../reminders/sync-reminders';
 import { searchLogbook } from '../search/search-logbook';
-import { deleteWalletItem } from './write-wallet-item';
 
 let context: TestContext;
 
