@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
-import { PendingScreen } from '@/components/service/pending-screen';
 import { EmptyState } from '@/components/ui/empty-state';
+import { PendingScreen } from '@/components/ui/pending-screen';
 import { Screen } from '@/components/ui/screen';
 import { useCurrentReadings } from '@/hooks/readings/use-current-readings';
 import { useCoaches } from '@/hooks/use-coaches';

@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 
 import { CardPhotoGrid } from '@/components/attachments/card-photo-grid';
-import { PendingScreen } from '@/components/service/pending-screen';
 import { IconButton } from '@/components/ui/icon-button';
 import { NotesSection } from '@/components/ui/notes-section';
+import { PendingScreen } from '@/components/ui/pending-screen';
 import { Screen } from '@/components/ui/screen';
 import { SectionHeader } from '@/components/ui/section-header';
 import { useContact } from '@/hooks/contacts/use-contacts';

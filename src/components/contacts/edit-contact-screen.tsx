@@ -1,4 +1,4 @@
-import { PendingScreen } from '@/components/service/pending-screen';
+import { PendingScreen } from '@/components/ui/pending-screen';
 import { useContact } from '@/hooks/contacts/use-contacts';
 import { useInitialRecord } from '@/hooks/logbook/use-initial-record';
 

@@ -1,6 +1,6 @@
 import { goBack } from '@/components/nav/go-back';
-import { PendingScreen } from '@/components/service/pending-screen';
 import { EmptyState } from '@/components/ui/empty-state';
+import { PendingScreen } from '@/components/ui/pending-screen';
 import { Screen } from '@/components/ui/screen';
 import { useStoredEntry } from '@/hooks/entries/use-entry-queries';
 import { useInitialRecord } from '@/hooks/logbook/use-initial-record';

@@ -1,4 +1,4 @@
-import { PendingScreen } from '@/components/service/pending-screen';
+import { PendingScreen } from '@/components/ui/pending-screen';
 import { ENTRY_NAMES } from '@/constants/entry-labels';
 import { useEntryDefaults } from '@/hooks/entries/use-entry-queries';
 import type { Coach } from '@/lib/records/coach';

@@ -1,4 +1,4 @@
-import { PendingScreen } from '@/components/service/pending-screen';
+import { PendingScreen } from '@/components/ui/pending-screen';
 import { useInitialRecord } from '@/hooks/logbook/use-initial-record';
 import { useWalletItem } from '@/hooks/wallet/use-wallet-items';
 

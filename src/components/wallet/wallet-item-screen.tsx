@@ -1,4 +1,4 @@
-import { PendingScreen } from '@/components/service/pending-screen';
+import { PendingScreen } from '@/components/ui/pending-screen';
 import { useWalletItem } from '@/hooks/wallet/use-wallet-items';
 
 import { MissingWalletItemScreen } from './missing-wallet-item-screen';

@@ -4,12 +4,12 @@ import { useState } from 'react';
 import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
 import { NotesSection } from '@/components/ui/notes-section';
+import { PendingScreen } from '@/components/ui/pending-screen';
 import { Screen } from '@/components/ui/screen';
 import { useServiceDetail } from '@/hooks/service/use-service-queries';
 import { useSelectCoach } from '@/hooks/use-selected-coach';
 
 import { MissingItemScreen } from '../missing-item-screen';
-import { PendingScreen } from '../pending-screen';
 import { BaselineBanners } from './baseline-banners';
 import { BaselineSection } from './baseline-section';
 import { HistorySection } from './history-section';

@@ -1,8 +1,8 @@
+import { PendingScreen } from '@/components/ui/pending-screen';
 import { useInitialRecord } from '@/hooks/logbook/use-initial-record';
 import { useServiceDetail } from '@/hooks/service/use-service-queries';
 
 import { MissingItemScreen } from '../missing-item-screen';
-import { PendingScreen } from '../pending-screen';
 import { ServiceItemForm } from './service-item-form';
 
 interface EditItemScreenProps {

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 
+import { PendingScreen } from '@/components/ui/pending-screen';
 import { useCoachMeters } from '@/hooks/service/use-service-queries';
 import type { Coach } from '@/lib/records/coach';
 
-import { PendingScreen } from '../pending-screen';
 import { ServiceItemForm } from './service-item-form';
 
 export function NewItemScreen({ initialCoach }: { initialCoach: Coach }) {

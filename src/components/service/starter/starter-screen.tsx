@@ -1,9 +1,9 @@
 import { useState } from 'react';
 
+import { PendingScreen } from '@/components/ui/pending-screen';
 import { useStarterData } from '@/hooks/service/use-service-queries';
 import type { Coach } from '@/lib/records/coach';
 
-import { PendingScreen } from '../pending-screen';
 import { StarterForm } from './starter-form';
 
 export function StarterScreen({ initialCoach }: { initialCoach: Coach }) {

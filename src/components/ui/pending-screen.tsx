@@ -1,6 +1,6 @@
-import { ErrorState } from '@/components/ui/error-state';
-import { Screen } from '@/components/ui/screen';
-import { Skeleton } from '@/components/ui/skeleton';
+import { ErrorState } from './error-state';
+import { Screen } from './screen';
+import { Skeleton } from './skeleton';
 
 interface PendingScreenProps {
   title: string;
@@ -8,7 +8,7 @@ interface PendingScreenProps {
   query: { isError: boolean; refetch: () => unknown };
 }
 
-/** Stands in for a screen whose header or footer depends on `query`, until that has data. */
+/** The loading and error states of a screen whose header or footer depends on `query`. */
 export function PendingScreen({ title, leading = 'close', query }: PendingScreenProps) {
   return (
     <Screen title={title} leading={leading}>
