@@ -50,11 +50,13 @@ WHEN (${qualifyColumns('OLD', columns)}) IS NOT (${qualifyColumns('NEW', columns
 
 const ENTRY_ROWID = buildRowid('entry.date', 'entry.sequence');
 
+/** `ORDER BY` inside `group_concat` would keep SQLite tools before 3.44 from opening a backup. */
 function buildEntryInsert(entryId: string): string {
   return `
   INSERT INTO entry_search (rowid, ${ENTRY_COLUMNS.join()}, itemNames)
   SELECT ${ENTRY_ROWID}, ${ENTRY_COLUMNS.join()},
-    (SELECT group_concat(name, ', ' ORDER BY position) FROM completed_items WHERE entryId = entry.id)
+    (SELECT group_concat(name, ', ')
+     FROM (SELECT name FROM completed_items WHERE entryId = entry.id ORDER BY position))
   FROM log_entries AS entry WHERE entry.id = ${entryId};`;
 }
 
