@@ -1,16 +1,7 @@
-import { Redirect } from 'expo-router';
-
-import { RemoveFromHistory } from '@/components/nav/remove-from-history';
+import { LeaveWelcome } from '@/components/welcome/leave-welcome';
 import { WelcomeScreen } from '@/components/welcome/welcome-screen';
 import { useSelectedCoach } from '@/hooks/use-selected-coach';
 
 export default function WelcomeRoute() {
-  const coach = useSelectedCoach();
-  if (!coach) return <WelcomeScreen />;
-  return (
-    <>
-      <RemoveFromHistory />
-      <Redirect href="/" />
-    </>
-  );
+  return useSelectedCoach() ? <LeaveWelcome /> : <WelcomeScreen />;
 }
