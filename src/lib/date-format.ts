@@ -2,9 +2,13 @@ import dayjs from 'dayjs';
 
 import { countDaysBetween, type CalendarDate } from './calendar-date';
 
-/** `Jan 8, 2027` */
+const formattedDates = new Map<CalendarDate, string>();
+
+/** `Jan 8, 2027`. Results are cached, since each reminder sync formats every due date. */
 export function formatDate(date: CalendarDate): string {
-  return dayjs(date).format('MMM D, YYYY');
+  const text = formattedDates.get(date) ?? dayjs(date).format('MMM D, YYYY');
+  formattedDates.set(date, text);
+  return text;
 }
 
 /** `Jan 8` */

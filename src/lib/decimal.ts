@@ -53,5 +53,5 @@ export function hasAtMostDecimals(value: number, decimalCount: number): boolean 
 
 /** Readings keep one decimal. Rounding each sum and difference makes comparisons exact. */
 export function roundReading(value: number): number {
-  return roundToDecimals(value, 1);
+  return Math.round(value * 10) / 10;
 }

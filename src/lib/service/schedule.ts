@@ -30,8 +30,21 @@ export function scheduleItem(
   baseline: ResolvedBaseline,
   state: CoachState,
 ): ScheduledItem | null {
-  const intervalGenHours = coach.hasGenerator ? item.intervalGenHours : null;
-  const evaluation = evaluateServiceItem({ ...item, ...baseline, intervalGenHours }, state);
+  // Spreading `item` and `baseline` here was the costliest step of loading a schedule.
+  const evaluation = evaluateServiceItem(
+    {
+      intervalDistance: item.intervalDistance,
+      intervalMonths: item.intervalMonths,
+      intervalGenHours: coach.hasGenerator ? item.intervalGenHours : null,
+      soonDistance: item.soonDistance,
+      soonDays: item.soonDays,
+      soonGenHours: item.soonGenHours,
+      lastDoneDate: baseline.lastDoneDate,
+      lastDoneOdometer: baseline.lastDoneOdometer,
+      lastDoneGenHours: baseline.lastDoneGenHours,
+    },
+    state,
+  );
   const [leadingTrigger] = evaluation.triggers;
   return leadingTrigger ? { ...evaluation, item, baseline, leadingTrigger } : null;
 }

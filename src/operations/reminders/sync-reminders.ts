@@ -46,8 +46,9 @@ async function replaceSchedule(
 ) {
   const { notifier, clock, logger } = services;
   const plan = selectUpcomingReminders(reminders, clock.getNow()).map((reminder) => ({
-    ...reminder,
-    instant: getReminderInstant(reminder),
+    reminder,
+    // Part of the comparison, because a change of time zone moves it.
+    timestamp: getReminderInstant(reminder).getTime(),
   }));
   const planJson = JSON.stringify(plan);
   if (planJson === reminderSync.scheduledPlanJson) return;
@@ -55,9 +56,10 @@ async function replaceSchedule(
   reminderSync.scheduledPlanJson = null;
   await notifier.cancel(await notifier.listScheduledIds());
   let isComplete = true;
-  for (const { itemId, instant, title, body, target } of plan) {
+  for (const { reminder, timestamp } of plan) {
+    const { itemId, title, body, target } = reminder;
     try {
-      await notifier.schedule(itemId, instant, title, { body, target });
+      await notifier.schedule(itemId, new Date(timestamp), title, { body, target });
     } catch (error) {
       isComplete = false;
       logger.logError(`Failed to schedule a reminder for item id=${itemId}`, error);
