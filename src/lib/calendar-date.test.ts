@@ -1,10 +1,18 @@
-import { execFileSync } from 'node:child_process';
+import { setTimeZone } from '@test/time-zone';
 
-import { addDays, addMonths, countDaysBetween, getMonthRange } from './calendar-date';
+import {
+  addDays,
+  addMonths,
+  countDaysBetween,
+  getMonthRange,
+  toCalendarDate,
+  toLocalInstant,
+} from './calendar-date';
 
 it.each([
   ['2026-08-31', 6, '2027-02-28'],
   ['2027-08-31', 6, '2028-02-29'],
+  ['2027-03-31', -13, '2026-02-28'],
   ['2026-01-05', 12, '2027-01-05'],
 ])('adds months with clamping: %s + %d is %s', (date, monthCount, expected) => {
   expect(addMonths(date, monthCount)).toBe(expected);
@@ -23,12 +31,11 @@ it('includes both ends in a month range', () => {
 });
 
 it('dates 20:30 on 31 March in Los Angeles as 31 March', () => {
-  // A process reads its time zone once, so the conversion runs in a child process.
-  const script = `console.log(require('./calendar-date').toCalendarDate(new Date('2026-04-01T03:30Z')))`;
-  const output = execFileSync(process.execPath, ['--require', 'tsx/cjs', '--eval', script], {
-    cwd: __dirname,
-    env: { ...process.env, TZ: 'America/Los_Angeles' },
-    encoding: 'utf8',
-  });
-  expect(output.trim()).toBe('2026-03-31');
+  setTimeZone('America/Los_Angeles');
+  expect(toCalendarDate(new Date('2026-04-01T03:30Z'))).toBe('2026-03-31');
+});
+
+it('finds 09:00 on the day that daylight saving starts', () => {
+  setTimeZone('America/Los_Angeles');
+  expect(toLocalInstant('2027-03-14', 9)).toEqual(new Date('2027-03-14T16:00Z'));
 });

@@ -7,8 +7,10 @@ import { getSettings } from '@/db/repos/settings';
 import { useLogbookMutation } from '@/hooks/logbook/use-logbook-mutation';
 import { useLogbookQuery } from '@/hooks/logbook/use-logbook-query';
 import { updateSettings } from '@/operations/update-settings';
+import { changeAppState } from '@test/app-state';
 import { renderApp } from '@test/render-app';
 import { addCoach, addServiceItem, openTestLogbook } from '@test/test-logbook';
+import { setTimeZone } from '@test/time-zone';
 import { flushUpdates, pressButton } from '@test/user-actions';
 
 const SLOW_LOAD_MS = 5_000;
@@ -63,4 +65,33 @@ it('makes an item Overdue at midnight while the Dashboard is open', async () => 
   await flushUpdates();
 
   expect(screen.getByRole('button', { name: /^Engine oil, Overdue/ })).toBeOnTheScreen();
+});
+
+describe('after a move from Los Angeles to New York at 22:00 on 10 January', () => {
+  async function changeTimeZone(lastDoneDate: string) {
+    setTimeZone('America/Los_Angeles');
+    const context = await openTestLogbook();
+    context.services.device.now = new Date('2027-01-11T06:00Z');
+    await addServiceItem(context, await addCoach(context), { intervalMonths: 12, lastDoneDate });
+    await renderApp({ services: context.services });
+
+    await changeAppState('background');
+    setTimeZone('America/New_York');
+    await changeAppState('active');
+    return context.services;
+  }
+
+  it('an item due on 11 January is Overdue', async () => {
+    await changeTimeZone('2026-01-11');
+
+    expect(screen.getByRole('button', { name: /^Engine oil, Overdue/ })).toBeOnTheScreen();
+  });
+
+  it('a reminder fires at 09:00 in New York', async () => {
+    const { notifier } = await changeTimeZone('2026-01-20');
+
+    expect(notifier.scheduled.map(({ date }) => date.toISOString())).toEqual([
+      '2027-01-20T14:00:00.000Z',
+    ]);
+  });
 });
