@@ -1,4 +1,4 @@
-/** Fails when a bundle from `npm run export:native -- --source-maps` contains development code. */
+/** Fails when a bundle from `npm run export:native` contains development code. */
 import assert from 'node:assert/strict';
 import fs from 'node:fs';
 import path from 'node:path';

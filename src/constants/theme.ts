@@ -128,7 +128,6 @@ export const darkTheme: Theme = {
 /** Each weight is its own family, because Android does not select a loaded font by `fontWeight`. */
 export const fonts = {
   regular: 'Inter_400Regular',
-  medium: 'Inter_500Medium',
   semibold: 'Inter_600SemiBold',
   bold: 'Inter_700Bold',
 } as const;
@@ -141,7 +140,7 @@ export const typography = {
   bodyStrong: { fontFamily: fonts.semibold, fontSize: 16, lineHeight: 22 },
   body: { fontFamily: fonts.regular, fontSize: 16, lineHeight: 22 },
   labelStrong: { fontFamily: fonts.semibold, fontSize: 14, lineHeight: 20 },
-  label: { fontFamily: fonts.medium, fontSize: 14, lineHeight: 20 },
+  label: { fontFamily: fonts.semibold, fontSize: 14, lineHeight: 20 },
   caption: { fontFamily: fonts.regular, fontSize: 14, lineHeight: 20 },
   section: {
     fontFamily: fonts.semibold,
@@ -150,7 +149,7 @@ export const typography = {
     letterSpacing: 0.6,
     textTransform: 'uppercase',
   },
-  tab: { fontFamily: fonts.medium, fontSize: 12, lineHeight: 16 },
+  tab: { fontFamily: fonts.regular, fontSize: 12, lineHeight: 16 },
 } as const satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof typography;

@@ -1,6 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
-import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import { useFonts } from 'expo-font';
@@ -9,7 +8,6 @@ import { fonts } from '@/constants/theme';
 
 const FONT_SOURCES = {
   [fonts.regular]: Inter_400Regular,
-  [fonts.medium]: Inter_500Medium,
   [fonts.semibold]: Inter_600SemiBold,
   [fonts.bold]: Inter_700Bold,
   ...Ionicons.font,
