@@ -5,7 +5,7 @@ import { ListRow } from '@/components/ui/list-row';
 import { OptionSheet, type SheetOption } from '@/components/ui/option-sheet';
 import { Text } from '@/components/ui/text';
 import { findMappedField } from '@/lib/csv-import/column-mapping';
-import { sampleColumn } from '@/lib/csv-import/formats/spreadsheet';
+import { sampleColumn } from '@/lib/csv-import/headers';
 import { FIELD_LABELS } from '@/lib/csv-import/labels';
 import { getColumnName } from '@/lib/csv-import/map-rows';
 import type { ImportField, ImportTable } from '@/lib/csv-import/types';

@@ -4,7 +4,7 @@ import { RowGroup } from '@/components/ui/row-group';
 import { SectionHeader } from '@/components/ui/section-header';
 import type { CsvImportFlow } from '@/hooks/csv-import/use-csv-import';
 import { assignColumn } from '@/lib/csv-import/column-mapping';
-import { sampleColumn } from '@/lib/csv-import/formats/spreadsheet';
+import { sampleColumn } from '@/lib/csv-import/headers';
 import type { ImportField, ImportTable } from '@/lib/csv-import/types';
 
 import { ColumnRow } from './column-row';

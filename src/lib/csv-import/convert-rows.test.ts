@@ -49,6 +49,8 @@ describe('entry type', () => {
     ['Category', 'RV park', 'campground'],
     ['Category', 'Dining', 'restaurant'],
     ['Category', 'Propane', 'fuel'],
+    ['Category', 'Fuel - Diesel', 'fuel'],
+    ['Category', 'RV service', 'maintenance'],
     ['Category', 'Cell service', 'expense'],
     ['Gallons', '40', 'fuel'],
     ['Nights', '3', 'campground'],
@@ -88,7 +90,7 @@ describe('amounts', () => {
     expect(await convertOneRow('Gallons,Price', '15,47.09')).toMatchObject({ costMinor: 4_709 });
   });
 
-  it.each(['', '-', 'n/a', '$ -'])('reads the cost “%s” as 0', async (cost) => {
+  it.each(['', '-', 'n/a', '$ -', 'Free'])('reads the cost “%s” as 0', async (cost) => {
     expect(await convertOneRow('Category,Cost', `Tolls,${cost}`)).toMatchObject({ costMinor: 0 });
   });
 

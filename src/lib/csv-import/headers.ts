@@ -5,6 +5,8 @@ import type { ColumnMapping, CsvRow, ImportField, RowValues } from './types';
 /** How many rows from the top can hold the header. */
 export const HEADER_SEARCH_ROW_COUNT = 50;
 
+const SAMPLE_ROW_COUNT = 50;
+
 /** The header key of each field's column, or a pattern that it matches. */
 export type ColumnNames = Partial<Record<ImportField, string | RegExp>>;
 
@@ -36,6 +38,14 @@ export function findColumns(header: string[], names: ColumnNames): ColumnMapping
 export function createCellReader(header: string[], name: string | RegExp) {
   const index = findColumnIndex(header, name);
   return (cells: string[]) => cells[index]?.trim() ?? '';
+}
+
+/** Returns the filled cells of a column in the first rows. */
+export function sampleColumn({ rows }: CsvTable, columnIndex: number): string[] {
+  return rows
+    .slice(0, SAMPLE_ROW_COUNT)
+    .map(({ cells }) => cells[columnIndex]?.trim() ?? '')
+    .filter((cell) => cell !== '');
 }
 
 /** Returns the table under the first row that has all of `requiredNames`, or null. */

@@ -1,8 +1,8 @@
 /** Translates the tables of any format into rows of the shared fields. */
-import { processInBatches, type LongTask } from '../long-task';
+import { mapInBatches, type LongTask } from '../long-task';
 import { isDateCell } from './cells/dates';
 import { toHeaderKey } from './headers';
-import { ROW_BATCH_SIZE } from './limits';
+import { createSplitNumberFinder } from './split-numbers';
 import {
   NUMBER_FIELDS,
   type CsvRow,
@@ -21,7 +21,7 @@ const PLACEHOLDER_FIELDS = new Set<ImportField>([
 ]);
 
 /** What people and spreadsheets write for "no value", including the accounting format's `$ -`. */
-const PLACEHOLDER_PATTERN = /^([$€£]?\s*[-–—]+\s*€?|#?n\/?a|null|none|nan)$/i;
+const PLACEHOLDER_PATTERN = /^([$€£]?\s*[-–—]+\s*€?|#?n\/?a|null|none|nan|free)$/i;
 
 /** After a space, as in `a, "b"`, a quote does not open a quoted field and stays in the cell. */
 const PADDED_QUOTES_PATTERN = /^ +"([^"]*)" *$/;
@@ -57,21 +57,27 @@ function findStructureProblem({ header, columns }: ImportTable, row: CsvRow): st
   return undefined;
 }
 
-function mapRow(table: ImportTable, row: CsvRow): MappedRow {
-  const skipReason =
-    row.skipReason ?? table.defaults?.skipReason ?? findStructureProblem(table, row);
-  if (skipReason) return { row, values: { skipReason } };
-  const values = readValues(table, row.cells);
-  return { row, values: table.transformValues?.(values, row.cells) ?? values };
+function createRowMapper(source: ImportSource, table: ImportTable) {
+  // A format with a fixed decimal separator writes no thousands separators.
+  const findSplitNumber = source.decimalSeparator ? null : createSplitNumberFinder(table);
+  return (row: CsvRow): MappedRow => {
+    const skipReason =
+      row.skipReason ??
+      table.defaults?.skipReason ??
+      findStructureProblem(table, row) ??
+      (row.delimiter === ',' ? findSplitNumber?.(row.cells) : undefined);
+    if (skipReason) return { row, values: { skipReason } };
+    const values = readValues(table, row.cells);
+    return { row, values: table.transformValues?.(values, row.cells) ?? values };
+  };
 }
 
-export async function mapRows({ tables }: ImportSource, task: LongTask): Promise<MappedRow[]> {
-  const tableRows = tables.flatMap((table) => table.rows.map((row) => ({ table, row })));
-  const mappedRows: MappedRow[] = [];
-  await processInBatches(task, tableRows, ROW_BATCH_SIZE, (batch) => {
-    mappedRows.push(...batch.map(({ table, row }) => mapRow(table, row)));
+export function mapRows(source: ImportSource, task: LongTask): Promise<MappedRow[]> {
+  const pendingRows = source.tables.flatMap((table) => {
+    const mapRow = createRowMapper(source, table);
+    return table.rows.map((row) => ({ row, mapRow }));
   });
-  return mappedRows;
+  return mapInBatches(task, pendingRows, ({ row, mapRow }) => mapRow(row));
 }
 
 export function getColumnName(header: string[], columnIndex: number): string {

@@ -52,13 +52,14 @@ function createOpenQuoteError(lineNumber: number): UserFacingError {
 /** Resolves to the rows that are not blank. `text` has `\n` line endings. */
 export function parseCsvRows(text: string, task: LongTask): Promise<CsvRow[]> {
   const totalLineCount = text.split('\n').length;
+  const delimiter = detectDelimiter(text);
   const rows: CsvRow[] = [];
   let lineNumber = 1;
   let stepCount = 0;
 
   return new Promise((resolve, reject) => {
     Papa.parse<string[]>(text, {
-      delimiter: detectDelimiter(text),
+      delimiter,
       newline: '\n',
       // Fast mode splits all of the remaining text again after every pause.
       fastMode: false,
@@ -76,7 +77,7 @@ export function parseCsvRows(text: string, task: LongTask): Promise<CsvRow[]> {
         }
 
         const skipReason = hasInvalidQuotes ? 'A quotation mark is out of place.' : undefined;
-        if (content.trim() !== '') rows.push({ lineNumber, cells, skipReason });
+        if (content.trim() !== '') rows.push({ lineNumber, cells, delimiter, skipReason });
         if (rows.length > MAX_PARSED_ROW_COUNT) return abort(createRowLimitError(rows.length));
         lineNumber += lineCount;
 

@@ -8,6 +8,7 @@ export interface CsvRow {
   /** The line of the file on which the row starts, from 1. */
   lineNumber: number;
   cells: string[];
+  delimiter: string;
   /** Why the row is not a record of its table, whatever its columns mean. */
   skipReason?: string;
 }

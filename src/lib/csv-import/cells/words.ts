@@ -58,8 +58,11 @@ const ENTRY_TYPE_PATTERNS: WordPatterns<EntryType> = [
     'expense',
     /^expenses?$|\b(def|adblue|insurance|registration|tolls?|parking|membership|storage)\b/,
   ],
-  ['maintenance', /^(services?|parts|tires?|tyres?)$|\b(maintenance|repairs?|oil change)\b/],
-  ['fuel', /^(fuel( up| stop)?|refuel(l?ing)?|fill ?up|gas|gasoline|petrol|diesel|propane|lpg)$/],
+  ['maintenance', /^((rv )?services?|parts|tires?|tyres?)$|\b(maintenance|repairs?|oil change)\b/],
+  [
+    'fuel',
+    /^((rv )?fuel( up| stop)?|refuel(l?ing)?|fill ?up|(fuel )?(gas|gasoline|petrol|diesel|propane|lpg)( fuel)?)$/,
+  ],
   ['campground', /^(camp|camping|camp ?(ground|site)s?( fees?)?|rv parks?|lodging|stay)$/],
   ['restaurant', /^(restaurants?|dining( out)?|meals?|eating out|breakfast|lunch|dinner)$/],
 ];

@@ -84,6 +84,17 @@ it('finds the dates under an unknown name', async () => {
   expect(firstDate).toBe('2026-03-25');
 });
 
+it.each([
+  ['312.4', '290', null],
+  ['48260', '48550', 48_260],
+])('reads Miles of %s and %s as the odometer %s', async (first, second, odometer) => {
+  const { entries } = await previewFile(
+    `Date,Miles,Gallons\n2026-03-04,${first},40\n2026-03-09,${second},38\n`,
+  );
+
+  expect(entries[0]?.odometer).toBe(odometer);
+});
+
 it('lists the rows of a second table with other columns', async () => {
   const { skippedRows } = await previewFile(
     `${SPREADSHEET_CSV}Date,Cost,Nights\n2026-05-01,90,2\n`,

@@ -1,23 +1,13 @@
 import { isDateCell } from '../cells/dates';
-import { parseNumberCell, splitNumberCell } from '../cells/numbers';
+import { parseNumberCell, splitNumberCell, type NumberCell } from '../cells/numbers';
 import { guessColumns } from '../guess-columns';
-import { readHeaderUnits, toHeaderKey, type CsvTable } from '../headers';
+import { readHeaderUnits, sampleColumn, toHeaderKey, type CsvTable } from '../headers';
 import { TOTALS_ROW_REASON } from '../map-rows';
 import type { ColumnMapping, CsvRow, ImportSource, RowValues } from '../types';
 import { findSpreadsheetTable } from './spreadsheet-table';
 
-const SAMPLE_ROW_COUNT = 50;
-
 /** No fill-up costs this little, and no gallon or litre costs more. */
 const MAX_TYPICAL_UNIT_PRICE = 10;
-
-/** Returns the filled cells of a column in the first rows. */
-export function sampleColumn({ rows }: CsvTable, columnIndex: number): string[] {
-  return rows
-    .slice(0, SAMPLE_ROW_COUNT)
-    .map(({ cells }) => cells[columnIndex]?.trim() ?? '')
-    .filter((cell) => cell !== '');
-}
 
 function holdsDates(table: CsvTable, columnIndex: number): boolean {
   // A whole number such as an odometer would pass as a spreadsheet's day number.
@@ -30,18 +20,30 @@ function holdsDates(table: CsvTable, columnIndex: number): boolean {
 
 function holdsUnitPrices(table: CsvTable, columnIndex: number): boolean {
   const prices = sampleColumn(table, columnIndex).flatMap((text) => splitNumberCell(text) ?? []);
-  const isUnitPrice = (price: (typeof prices)[number]) =>
+  const isUnitPrice = (price: NumberCell) =>
     (['.', ','] as const).some(
       (separator) => (parseNumberCell(price, separator) ?? Infinity) < MAX_TYPICAL_UNIT_PRICE,
     );
   return prices.filter(isUnitPrice).length * 2 > prices.length;
 }
 
-/** Settles by the cells what the names leave open: an unnamed date, and whether "Price" is per unit. */
+/** A "Miles" column that stays under 1,000 holds the distance since the previous row. */
+function holdsTripDistances(table: CsvTable, columnIndex: number): boolean {
+  const cells = sampleColumn(table, columnIndex);
+  return (
+    /^(miles|mi|km|kilomet[re]{2}s)$/.test(toHeaderKey(table.header[columnIndex] ?? '')) &&
+    cells.every((cell) => /^\d{1,3}([.,]\d{1,2})?$/.test(cell))
+  );
+}
+
+/** Settles by the cells what the names leave open: an unnamed date, "Miles" and "Price". */
 function guessTableColumns(table: CsvTable): ColumnMapping {
   const columns = guessColumns(table.header);
   const dateIndex = columns.date ?? table.header.findIndex((_, index) => holdsDates(table, index));
   if (dateIndex !== -1 && !Object.values(columns).includes(dateIndex)) columns.date = dateIndex;
+  if (columns.odometer !== undefined && holdsTripDistances(table, columns.odometer)) {
+    delete columns.odometer;
+  }
 
   const { cost, ...otherColumns } = columns;
   const isUnitPrice =
