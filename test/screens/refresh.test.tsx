@@ -95,3 +95,20 @@ describe('after a move from Los Angeles to New York at 22:00 on 10 January', () 
     ]);
   });
 });
+
+it('follows a change of time zone into the next day within a minute', async () => {
+  const context = await openTestLogbook();
+  const { device } = context.services;
+  await addServiceItem(context, await addCoach(context), {
+    intervalMonths: 12,
+    lastDoneDate: '2026-01-11',
+  });
+  device.now = new Date(2027, 0, 10, 23, 10);
+  await renderApp({ services: context.services });
+
+  device.now = new Date(2027, 0, 11, 0, 11);
+  await advanceTime(60_000);
+  await flushUpdates();
+
+  expect(screen.getByRole('button', { name: /^Engine oil, Overdue/ })).toBeOnTheScreen();
+});

@@ -2,7 +2,8 @@ import { useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import { useServices } from '@/context/services';
-import { toCalendarDate, type CalendarDate } from '@/lib/calendar-date';
+import { useToday } from '@/hooks/use-today';
+import type { CalendarDate } from '@/lib/calendar-date';
 import { formatDate } from '@/lib/date-format';
 
 import { FieldFrame, type FieldFrameProps } from './field-frame';
@@ -36,13 +37,14 @@ export function DateInput({
   placeholder = 'Not set',
   ...frameProps
 }: DateInputProps) {
-  const { DatePicker, clock } = useServices();
+  const { DatePicker } = useServices();
+  const today = useToday();
   // Null while the picker is closed.
   const [pickerDate, setPickerDate] = useState<CalendarDate | null>(null);
 
   function openPicker() {
     Keyboard.dismiss();
-    setPickerDate(clampDate(value || toCalendarDate(clock.getNow()), minimumDate, maximumDate));
+    setPickerDate(clampDate(value || today, minimumDate, maximumDate));
   }
 
   return (

@@ -2,41 +2,39 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
-import { addDays, toLocalInstant } from '@/lib/calendar-date';
 import { getToday, type OperationContext } from '@/operations/context';
 import { syncReminders } from '@/operations/reminders/sync-reminders';
 import { useTodayStore } from '@/stores/today';
 
-/** Syncs reminders at launch. On foreground and at midnight it also re-reads the date and all queries. */
+const MILLISECONDS_PER_MINUTE = 60_000;
+
+/** Syncs reminders at launch. On foreground and on a change of date it also reloads all queries. */
 export function useClockRefresh(context: OperationContext): void {
   const queryClient = useQueryClient();
 
   useEffect(() => {
-    let midnightTimer: ReturnType<typeof setTimeout>;
-
-    function syncWithClock() {
-      const today = getToday(context);
-      useTodayStore.setState({ today });
-      void syncReminders(context);
-      const midnight = toLocalInstant(addDays(today, 1), 0);
-      clearTimeout(midnightTimer);
-      midnightTimer = setTimeout(
-        refreshAll,
-        midnight.getTime() - context.services.clock.getNow().getTime(),
-      );
-    }
+    let timeoutId: ReturnType<typeof setTimeout>;
 
     function refreshAll() {
-      syncWithClock();
+      useTodayStore.setState({ today: getToday(context) });
+      void syncReminders(context);
       void queryClient.invalidateQueries();
     }
 
-    syncWithClock();
+    // It runs on every full minute, since a change of time zone moves midnight.
+    function checkDate() {
+      if (getToday(context) !== useTodayStore.getState().today) refreshAll();
+      const elapsedMs = context.services.clock.getNow().getTime() % MILLISECONDS_PER_MINUTE;
+      timeoutId = setTimeout(checkDate, MILLISECONDS_PER_MINUTE - elapsedMs);
+    }
+
+    void syncReminders(context);
+    checkDate();
     const subscription = AppState.addEventListener('change', (appState) => {
       if (appState === 'active') refreshAll();
     });
     return () => {
-      clearTimeout(midnightTimer);
+      clearTimeout(timeoutId);
       subscription.remove();
     };
   }, [context, queryClient]);
