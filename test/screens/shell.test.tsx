@@ -1,7 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { Platform } from 'react-native';
 
+import { Overlay } from '@/components/overlay/overlay';
 import { Button } from '@/components/ui/button';
 import { ListRow } from '@/components/ui/list-row';
 import { Screen } from '@/components/ui/screen';
@@ -12,7 +14,7 @@ import { useToast } from '@/context/toast';
 import { renderApp } from '@test/render-app';
 import { addCoach, openTestLogbook } from '@test/test-logbook';
 import { createTestServices } from '@test/test-services';
-import { pressAndroidBack, pressButton } from '@test/user-actions';
+import { flushUpdates, pressAndroidBack, pressButton } from '@test/user-actions';
 
 function createServicesThatFailToOpenOnce() {
   const services = createTestServices();
@@ -115,6 +117,20 @@ describe('overlays', () => {
     await pressButton('Remove');
 
     expect(screen.getByText('Photo removed')).toBeOnTheScreen();
+  });
+
+  it('uncovers a screen that opens while a full-screen layer is shown', async () => {
+    const CameraRoute = () => (
+      <Overlay label="Camera" placement="fullscreen">
+        <Button label="Take photo" onPress={jest.fn()} />
+      </Overlay>
+    );
+    await renderApp({ url: '/fixture', extraRoutes: { fixture: CameraRoute } });
+
+    act(() => router.push('/about'));
+    await flushUpdates();
+
+    expect(screen.getByRole('heading', { name: 'About' })).toBeOnTheScreen();
   });
 
   if (Platform.OS === 'android') {

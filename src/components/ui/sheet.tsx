@@ -1,5 +1,3 @@
-import { useIsFocused } from 'expo-router';
-
 import { Overlay } from '@/components/overlay/overlay';
 import { SheetPanel, type SheetPanelProps } from '@/components/overlay/sheet-panel';
 
@@ -12,8 +10,7 @@ interface SheetProps extends SheetPanelProps {
  * the state of a text input in a component inside the sheet.
  */
 export function Sheet({ isOpen = true, ...panelProps }: SheetProps) {
-  const isScreenFocused = useIsFocused();
-  if (!isOpen || !isScreenFocused) return null;
+  if (!isOpen) return null;
   return (
     <Overlay label={panelProps.title} placement="bottom" onDismiss={panelProps.onClose}>
       <SheetPanel {...panelProps} />
