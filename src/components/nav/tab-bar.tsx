@@ -68,7 +68,6 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
                 variant="tab"
                 color={color}
                 numberOfLines={1}
-                adjustsFontSizeToFit
                 style={[styles.label, isSelected && styles.selectedLabel]}
               >
                 {tab.label}
