@@ -96,14 +96,6 @@ export const files: FileStorage = {
     };
   },
   copy: async (sourceUri, path) => writeBlob(path, readBlob(sourceUri)),
-  async move(sourcePath, path) {
-    const movedPaths = findPaths(sourcePath);
-    if (movedPaths.length === 0) throw new Error(`File sourcePath=${sourcePath} does not exist`);
-    for (const movedPath of movedPaths) {
-      await writeBlob(path + movedPath.slice(sourcePath.length), readBlob(getUri(movedPath)));
-    }
-    await removePath(sourcePath);
-  },
   remove: removePath,
   removeTemporaryFile: (uri) => removePath(getPath(uri)),
   async list(directory) {

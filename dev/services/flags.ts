@@ -10,5 +10,4 @@ export function eraseFlags() {
 export const flags: FlagStore = {
   getItem: async (key) => localStorage.getItem(KEY_PREFIX + key),
   setItem: async (key, value) => localStorage.setItem(KEY_PREFIX + key, value),
-  removeItem: async (key) => localStorage.removeItem(KEY_PREFIX + key),
 };

@@ -49,7 +49,6 @@ export interface FileStorage {
   writeBytes(path: StoragePath, bytes: Uint8Array): Promise<void>;
   openWriter(path: StoragePath): Promise<SequentialWriter>;
   copy(sourceUri: string, path: StoragePath): Promise<void>;
-  move(sourcePath: StoragePath, path: StoragePath): Promise<void>;
   /** Removes a file, or a directory with its contents. A missing path is not an error. */
   remove(path: StoragePath): Promise<void>;
   /** Removes a temporary file of the camera, a picker or the image encoder. */
@@ -63,5 +62,4 @@ export interface FileStorage {
 export interface FlagStore {
   getItem(key: string): Promise<string | null>;
   setItem(key: string, value: string): Promise<void>;
-  removeItem(key: string): Promise<void>;
 }

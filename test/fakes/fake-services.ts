@@ -21,7 +21,6 @@ function createMemoryFlagStore(): FlagStore {
   return {
     getItem: async (key) => values.get(key) ?? null,
     setItem: async (key, value) => void values.set(key, value),
-    removeItem: async (key) => void values.delete(key),
   };
 }
 

@@ -68,8 +68,6 @@ export function createNodeFileStorage(rootDirectory: string): FileStorage {
     },
     copy: async (sourceUri, storagePath) =>
       fs.copyFileSync(fileURLToPath(sourceUri), prepareTarget(rootDirectory, storagePath)),
-    move: async (sourcePath, storagePath) =>
-      fs.renameSync(resolvePath(sourcePath), prepareTarget(rootDirectory, storagePath)),
     remove: async (storagePath) =>
       fs.rmSync(resolvePath(storagePath), { recursive: true, force: true }),
     removeTemporaryFile: async (uri) => fs.rmSync(fileURLToPath(uri), { force: true }),

@@ -8,7 +8,6 @@ import { useConfirm } from '@/context/confirm';
 
 interface DiscardGuardProps<Values extends FieldValues, Output> {
   control: Control<Values, unknown, Output>;
-  hasExternalChanges: boolean;
   /** The screen cannot be left during a save, whose failure would otherwise go unseen. */
   isSubmitting: boolean;
   /** True after a successful save or delete. */
@@ -21,7 +20,6 @@ interface DiscardGuardProps<Values extends FieldValues, Output> {
  */
 export function DiscardGuard<Values extends FieldValues, Output>({
   control,
-  hasExternalChanges,
   isSubmitting,
   isFinishedRef,
 }: DiscardGuardProps<Values, Output>) {
@@ -29,7 +27,7 @@ export function DiscardGuard<Values extends FieldValues, Output>({
   const confirm = useConfirm();
   const values = useWatch({ control });
   const { defaultValues } = useFormState({ control });
-  const hasChanges = hasExternalChanges || !isEqual(values, defaultValues);
+  const hasChanges = !isEqual(values, defaultValues);
 
   async function confirmDiscard() {
     return confirm({

@@ -38,8 +38,6 @@ interface FormScreenProps<Values extends FieldValues, Output, Result> {
   /** A second way to save, which stays on the screen. */
   secondaryAction?: { label: string; onSave: (output: Output) => Promise<unknown> };
   deleteAction?: DeleteAction;
-  /** Unsaved changes that are not form values, such as attachments. */
-  hasExternalChanges?: boolean;
   children: ReactNode;
 }
 
@@ -50,7 +48,6 @@ export function FormScreen<Values extends FieldValues, Output, Result>({
   onSaved = goBack,
   secondaryAction,
   deleteAction,
-  hasExternalChanges = false,
   children,
   ...headerProps
 }: FormScreenProps<Values, Output, Result>) {
@@ -136,7 +133,6 @@ export function FormScreen<Values extends FieldValues, Output, Result>({
       <FormKeyboardToolbar />
       <DiscardGuard
         control={form.control}
-        hasExternalChanges={hasExternalChanges}
         isSubmitting={isSubmitting}
         isFinishedRef={isFinishedRef}
       />

@@ -1,28 +1,17 @@
 import { Icon } from './icon';
-import { ListRow } from './list-row';
-import type { ToggleRowProps } from './toggle-row-props';
+import { ToggleRow, type ToggleRowProps } from './toggle-row';
 
 interface CheckboxRowProps extends ToggleRowProps {
   value: boolean;
   onChange: (value: boolean) => void;
 }
 
-export function CheckboxRow({
-  label,
-  description,
-  value,
-  onChange,
-  ...rowProps
-}: CheckboxRowProps) {
+export function CheckboxRow({ value, onChange, ...rowProps }: CheckboxRowProps) {
   return (
-    <ListRow
+    <ToggleRow
       {...rowProps}
       role="checkbox"
-      aria-checked={value}
-      label={label}
-      hint={description}
-      title={label}
-      subtitle={description}
+      isChecked={value}
       accessory={
         <Icon
           name={value ? 'checkbox' : 'square-outline'}

@@ -1,22 +1,17 @@
 import { Icon } from './icon';
-import { ListRow } from './list-row';
-import type { ToggleRowProps } from './toggle-row-props';
+import { ToggleRow, type ToggleRowProps } from './toggle-row';
 
 interface RadioRowProps extends ToggleRowProps {
   isSelected: boolean;
   onPress: () => void;
 }
 
-export function RadioRow({ label, description, isSelected, ...rowProps }: RadioRowProps) {
+export function RadioRow({ isSelected, ...rowProps }: RadioRowProps) {
   return (
-    <ListRow
+    <ToggleRow
       {...rowProps}
       role="radio"
-      aria-checked={isSelected}
-      label={label}
-      hint={description}
-      title={label}
-      subtitle={description}
+      isChecked={isSelected}
       accessory={
         <Icon
           name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}

@@ -1,22 +1,17 @@
-import { ListRow } from './list-row';
 import { SwitchTrack } from './switch-track';
-import type { ToggleRowProps } from './toggle-row-props';
+import { ToggleRow, type ToggleRowProps } from './toggle-row';
 
 interface SwitchRowProps extends ToggleRowProps {
   value: boolean;
   onChange: (value: boolean) => void;
 }
 
-export function SwitchRow({ label, description, value, onChange, ...rowProps }: SwitchRowProps) {
+export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps) {
   return (
-    <ListRow
+    <ToggleRow
       {...rowProps}
       role="switch"
-      aria-checked={value}
-      label={label}
-      hint={description}
-      title={label}
-      subtitle={description}
+      isChecked={value}
       accessory={<SwitchTrack isOn={value} />}
       onPress={() => onChange(!value)}
     />

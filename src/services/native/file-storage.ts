@@ -28,13 +28,6 @@ function findEntry(uri: string): File | Directory | null {
   return [new File(uri), new Directory(uri)].find((entry) => entry.exists) ?? null;
 }
 
-/** Call it before a copy or move, so that a missing source does not cause the target's deletion. */
-function requireEntry(uri: string): File | Directory {
-  const entry = findEntry(uri);
-  if (!entry) throw new Error(`Source uri=${uri} does not exist`);
-  return entry;
-}
-
 /** iOS cannot open a file that does not exist. */
 function createEmptyFile(path: StoragePath): File {
   const file = prepareTargetFile(path);
@@ -73,14 +66,6 @@ async function remove(path: StoragePath) {
   await yieldToEventLoop();
 }
 
-async function move(sourcePath: StoragePath, path: StoragePath) {
-  const source = requireEntry(getStorageUri(sourcePath));
-  // A directory that is moved onto an existing directory would become its child.
-  await remove(path);
-  const target = prepareTargetFile(path);
-  await source.move(source instanceof Directory ? new Directory(target.uri) : target);
-}
-
 export const fileStorage: FileStorage = {
   getUri: getStorageUri,
   getSize: async (uri) => {
@@ -97,8 +82,7 @@ export const fileStorage: FileStorage = {
   },
   openWriter,
   copy: async (sourceUri, path) =>
-    requireEntry(sourceUri).copy(prepareTargetFile(path), { overwrite: true }),
-  move,
+    new File(sourceUri).copy(prepareTargetFile(path), { overwrite: true }),
   remove,
   removeTemporaryFile: async (uri) => {
     // A URI outside the cache directory may be the user's original. `join` resolves `..` segments.
