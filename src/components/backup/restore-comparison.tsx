@@ -7,7 +7,7 @@ import { useFormat } from '@/hooks/use-format';
 import { useTheme } from '@/hooks/use-theme';
 import type { LogbookSummary } from '@/lib/backup/backup-format';
 
-const VALUE_WIDTH = 76;
+const COLUMN_WIDTHS = { phone: 78, backup: 64 };
 
 const ROWS: { label: string; key: keyof LogbookSummary }[] = [
   { label: 'Coaches', key: 'coachCount' },
@@ -27,7 +27,8 @@ export function RestoreComparison({ backupSummary, phoneSummary }: RestoreCompar
   const { colors } = useTheme();
   const { formatNumber } = useFormat();
   const { fontScale } = useWindowDimensions();
-  const valueStyle = [styles.value, { width: VALUE_WIDTH * fontScale }];
+  const phoneStyle = [styles.value, { width: COLUMN_WIDTHS.phone * fontScale }];
+  const backupStyle = [styles.value, { width: COLUMN_WIDTHS.backup * fontScale }];
 
   function renderRow({ label, key }: (typeof ROWS)[number]) {
     const phoneCount = formatNumber(phoneSummary[key]);
@@ -42,10 +43,10 @@ export function RestoreComparison({ backupSummary, phoneSummary }: RestoreCompar
       >
         <Text style={styles.label}>{label}</Text>
         <View style={styles.values}>
-          <Text color="textSecondary" isTabular style={valueStyle}>
+          <Text color="textSecondary" isTabular style={phoneStyle}>
             {phoneCount}
           </Text>
-          <Text variant="bodyStrong" color="primary" isTabular style={valueStyle}>
+          <Text variant="bodyStrong" color="primary" isTabular style={backupStyle}>
             {backupCount}
           </Text>
         </View>
@@ -58,10 +59,10 @@ export function RestoreComparison({ backupSummary, phoneSummary }: RestoreCompar
       <View aria-hidden style={styles.row}>
         <View style={styles.label} />
         <View style={styles.values}>
-          <Text variant="label" color="textSecondary" style={valueStyle}>
+          <Text variant="label" color="textSecondary" style={phoneStyle}>
             This phone
           </Text>
-          <Text variant="labelStrong" color="primary" style={valueStyle}>
+          <Text variant="labelStrong" color="primary" style={backupStyle}>
             Backup
           </Text>
         </View>
