@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 
 import { FailureBanner } from '@/components/archive/failure-banner';
 import { MissingFilesCard } from '@/components/archive/missing-files-card';
-import { openDashboard } from '@/components/archive/open-dashboard';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Note } from '@/components/ui/note';
@@ -44,7 +43,7 @@ export function RestorePreview({ backup }: { backup: VerifiedBackup }) {
     if (!isPhoneEmpty && !(await confirmReplacement())) return;
     if (!(await replaceLogbook(backup))) return;
     showToast('Your logbook is restored');
-    openDashboard();
+    router.dismissTo('/');
     if (backup.summary.serviceItemCount > 0) void offerNotifications();
   }
 

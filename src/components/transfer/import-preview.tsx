@@ -1,7 +1,7 @@
+import { router } from 'expo-router';
 import { useState } from 'react';
 
 import { FailureBanner } from '@/components/archive/failure-banner';
-import { openDashboard } from '@/components/archive/open-dashboard';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Note } from '@/components/ui/note';
@@ -32,7 +32,7 @@ export function ImportPreview({ transfer }: { transfer: VerifiedTransfer }) {
   async function importAndLeave() {
     if (!(await importCoach(transfer))) return;
     showToast(`${coach.name} is now in your logbook`);
-    openDashboard();
+    router.dismissTo('/');
     if (counts.serviceItems > 0) void offerNotifications();
   }
 
