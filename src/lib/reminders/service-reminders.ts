@@ -33,6 +33,20 @@ function combineAlerts(coach: Coach, alerts: ItemAlerts): NotificationContent {
   };
 }
 
+/** An item that distance or hours have made overdue is never announced as only due soon. */
+function createDateAlert(
+  { item, triggers }: ScheduledItem,
+  dueDate: CalendarDate,
+  predicate: string,
+): ItemAlert {
+  const overdueMeter = triggers.find(
+    ({ kind, status }) => kind !== 'months' && status === 'overdue',
+  );
+  if (!overdueMeter) return { item, predicate, detail: `Due ${formatDate(dueDate)}` };
+  const detail = overdueMeter.kind === 'odometer' ? 'By distance' : 'By generator hours';
+  return { item, predicate: 'is still overdue', detail };
+}
+
 /** Returns a reminder for each item's due date, and for the day that it becomes Due Soon. */
 export function planServiceReminders({ coach, items }: ServiceSchedule): Reminder[] {
   const alertsByDate = new Map<CalendarDate, ItemAlerts>();
@@ -42,12 +56,15 @@ export function planServiceReminders({ coach, items }: ServiceSchedule): Reminde
     else alertsByDate.set(date, [alert]);
   };
 
-  for (const { item, nextDate } of items) {
+  for (const scheduled of items) {
+    const { item, nextDate } = scheduled;
     if (nextDate === null) continue;
-    const detail = `Due ${formatDate(nextDate)}`;
-    addAlert(nextDate, { item, predicate: 'is due today', detail });
+    addAlert(nextDate, createDateAlert(scheduled, nextDate, 'is due today'));
     if (item.soonDays > 0) {
-      addAlert(addDays(nextDate, -item.soonDays), { item, predicate: 'is due soon', detail });
+      addAlert(
+        addDays(nextDate, -item.soonDays),
+        createDateAlert(scheduled, nextDate, 'is due soon'),
+      );
     }
   }
   return [...alertsByDate].map(([date, alerts]) => ({

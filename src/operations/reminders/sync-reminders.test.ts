@@ -52,6 +52,15 @@ describe('scheduled reminders', () => {
     expect(await syncAndListDates()).toEqual(expected);
   });
 
+  it('do not call an item due soon once distance has made it overdue', async () => {
+    await addYearlyItem({ lastDoneOdometer: 5_000 });
+    await syncReminders(context);
+    expect(notifier.scheduled[0]).toMatchObject({
+      title: 'Engine oil is still overdue',
+      body: 'Juniper · By distance',
+    });
+  });
+
   it('are limited to the earliest 60', async () => {
     for (let daysAgo = 0; daysAgo < 70; daysAgo++) {
       await addYearlyItem({ lastDoneDate: addDays(TODAY, -daysAgo), soonDays: 0 });
