@@ -12,12 +12,19 @@ function listReplacements(events: MeterEvent[]): MeterEvent[] {
   return events.filter((event) => event.source === 'replacement');
 }
 
+/** Entries are saved in any order, so on the day of a replacement the nearer boundary value decides. */
+export function isNearerNewMeter(
+  value: number,
+  oldMeterValue: number,
+  newMeterValue: number,
+): boolean {
+  return Math.abs(value - newMeterValue) < Math.abs(value - oldMeterValue);
+}
+
 function isAfterReplacement(reading: MeterValue, replacement: MeterEvent): boolean {
   if (reading.date !== replacement.date) return reading.date > replacement.date;
   if (reading.source !== 'entry') return reading.sequence >= replacement.sequence;
-  // Entries are saved in any order, so on the day itself the nearer boundary value decides.
-  const oldMeterDistance = Math.abs(reading.value - (replacement.replacedValue ?? 0));
-  return Math.abs(reading.value - replacement.value) < oldMeterDistance;
+  return isNearerNewMeter(reading.value, replacement.replacedValue ?? 0, replacement.value);
 }
 
 function getMeterIndex(reading: MeterValue, replacements: MeterEvent[]): number {

@@ -28,6 +28,7 @@ describe('createReplacementSchema', () => {
   it.each([
     [{ date: '2027-01-04' }, 'date'],
     [{ date: '2027-01-11' }, 'date'],
+    [{ date: '2027-01-10', value: 700 }, 'date'],
     [{ oldMeterValue: 1_239.9 }, 'oldMeterValue'],
     [{ newMeterValue: 5 }, 'value'],
   ])('reports %j on the field %s', (overrides, expected) => {

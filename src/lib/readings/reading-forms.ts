@@ -6,6 +6,7 @@ import { formatDate } from '../date-format';
 import { roundReading } from '../decimal';
 import { dateField, readingField } from '../records/fields';
 import type { Reading } from '../records/reading';
+import { isNearerNewMeter } from './meter-history';
 
 export const readingFormSchema = z.object({ value: readingField });
 
@@ -43,5 +44,13 @@ export function createReplacementSchema(
     .refine(({ value, newMeterValue }) => value >= newMeterValue, {
       path: ['value'],
       message: "This can't be less than the new meter's first reading",
-    });
+    })
+    .refine(
+      // Otherwise an entry with today's reading would be assigned to the old meter.
+      ({ date, value, oldMeterValue, newMeterValue }) =>
+        date < today ||
+        value <= newMeterValue ||
+        isNearerNewMeter(value, oldMeterValue, newMeterValue),
+      { path: ['date'], message: "That's a lot for one day. Choose the day the new meter went in" },
+    );
 }
