@@ -135,7 +135,7 @@ test('more, coaches and settings', async ({ app, page }) => {
   await getButton(page, /^Juniper/).click();
   await expect(getField(page, 'Name')).toBeVisible();
   await app.captureScreen('coach-edit');
-  await page.getByRole('radio', { name: 'Kilometres' }).click();
+  await page.getByRole('radio', { name: 'Kilometers' }).click();
   await expect(getButton(page, 'Convert the numbers')).toBeVisible();
   await app.captureScreen('coach-unit-question');
 });

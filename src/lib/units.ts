@@ -4,18 +4,18 @@ import { formatNumber } from './number-format';
 export const DISTANCE_UNITS = ['mi', 'km'] as const;
 export type DistanceUnit = (typeof DISTANCE_UNITS)[number];
 
-/** US gallons or litres. */
+/** US gallons or liters. */
 export const VOLUME_UNITS = ['gal', 'L'] as const;
 export type VolumeUnit = (typeof VOLUME_UNITS)[number];
 
 export const METERS = ['odometer', 'genHours'] as const;
 export type Meter = (typeof METERS)[number];
 
-const KILOMETRES_PER_UNIT: Record<DistanceUnit, number> = { mi: 1.609344, km: 1 };
-const LITRES_PER_UNIT: Record<VolumeUnit, number> = { gal: 3.785411784, L: 1 };
+const KILOMETERS_PER_UNIT: Record<DistanceUnit, number> = { mi: 1.609344, km: 1 };
+const LITERS_PER_UNIT: Record<VolumeUnit, number> = { gal: 3.785411784, L: 1 };
 
 export function getDistanceFactor(from: DistanceUnit, to: DistanceUnit): number {
-  return KILOMETRES_PER_UNIT[from] / KILOMETRES_PER_UNIT[to];
+  return KILOMETERS_PER_UNIT[from] / KILOMETERS_PER_UNIT[to];
 }
 
 /** The result keeps one decimal, like every reading. */
@@ -24,7 +24,7 @@ export function convertDistance(distance: number, from: DistanceUnit, to: Distan
 }
 
 export function convertVolume(volume: number, from: VolumeUnit, to: VolumeUnit): number {
-  return from === to ? volume : (volume * LITRES_PER_UNIT[from]) / LITRES_PER_UNIT[to];
+  return from === to ? volume : (volume * LITERS_PER_UNIT[from]) / LITERS_PER_UNIT[to];
 }
 
 export function getMeterUnit(meter: Meter, unit: DistanceUnit): DistanceUnit | 'h' {

@@ -219,7 +219,7 @@ describe('coaches', () => {
     context.services.device.now = new Date(2027, 0, 11, 12);
     await openApp(`/coaches/${coachId}`);
 
-    await pressControl('radio', 'Kilometres');
+    await pressControl('radio', 'Kilometers');
     await pressButton(answer);
     await pressButton('Save');
 

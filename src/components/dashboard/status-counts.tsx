@@ -8,8 +8,8 @@ import { SERVICE_STATUS_APPEARANCE } from '@/constants/appearance';
 import { radius, spacing } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
 import type { ScheduledItem } from '@/lib/service/schedule';
+import { SERVICE_STATUSES } from '@/lib/service-status';
 
-const STATUSES = ['overdue', 'dueSoon', 'ok'] as const;
 const MIN_TILE_WIDTH = 88;
 
 export function StatusCounts({ items }: { items: ScheduledItem[] }) {
@@ -17,7 +17,7 @@ export function StatusCounts({ items }: { items: ScheduledItem[] }) {
   const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.tiles}>
-      {STATUSES.map((status) => {
+      {SERVICE_STATUSES.map((status) => {
         const { label, icon, tone: statusTone } = SERVICE_STATUS_APPEARANCE[status];
         const itemCount = items.filter((item) => item.status === status).length;
         const tone = itemCount > 0 ? statusTone : 'neutral';

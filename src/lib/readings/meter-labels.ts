@@ -1,7 +1,7 @@
 import type { Coach } from '../records/coach';
 import { DISTANCE_UNITS, METERS, type DistanceUnit, type Meter } from '../units';
 
-export const DISTANCE_UNIT_LABELS: Record<DistanceUnit, string> = { mi: 'Miles', km: 'Kilometres' };
+export const DISTANCE_UNIT_LABELS: Record<DistanceUnit, string> = { mi: 'Miles', km: 'Kilometers' };
 
 export const DISTANCE_UNIT_OPTIONS = DISTANCE_UNITS.map((value) => ({
   value,

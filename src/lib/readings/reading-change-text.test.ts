@@ -28,6 +28,6 @@ it('names the towed distance of a towable', () => {
   const coach = buildCoach({ isTowable: true, unit: 'km' });
 
   expect(describeReadingChange(decrease, coach, 'en-US')).toBe(
-    'Kilometres towed will go down from 425,000 km to 42,500 km.',
+    'Kilometers towed will go down from 425,000 km to 42,500 km.',
   );
 });

@@ -62,7 +62,7 @@ it.each([
   ['gasMotorhome', 'Engine oil and filter', 8_000],
   ['gasMotorhome', 'Engine spark plugs', 96_000],
   ['towable', 'Adjust brakes', 5_000],
-] as const)('rounds kilometres for %s: %s', (coachKind, name, expectedDistance) => {
+] as const)('rounds kilometers for %s: %s', (coachKind, name, expectedDistance) => {
   const { findItem } = submitForm({ coachKind }, { coach: buildStoredCoach({ unit: 'km' }) });
 
   expect(findItem(name)?.intervalDistance).toBe(expectedDistance);

@@ -127,11 +127,11 @@ export function createStarterSchema(context: StarterContext): z.ZodType<StarterS
     const templates = listSelectedTemplates(values, context);
 
     if (values.coachKind === null) addError('coachKind', 'Choose your kind of coach');
-    else if (templates.length === 0) addError('selection', 'Tick at least one item to add.');
+    else if (templates.length === 0) addError('selection', 'Select at least one item to add.');
     if (values.generatorKind === null) addError('generatorKind', 'Choose your generator, or None');
     for (const { dateField } of templates) {
       if (dateField && values[dateField] === null) {
-        addError(dateField, 'Choose the date, or untick this item');
+        addError(dateField, 'Choose the date, or deselect this item');
       }
     }
 

@@ -8,9 +8,9 @@ import {
   type ServiceTemplate,
 } from '@/constants/service-templates';
 
-import { formatCount } from '../number-format';
 import type { ServiceIntervals } from '../service-status';
 import { formatReading, type DistanceUnit } from '../units';
+import { formatMonthInterval } from './trigger-text';
 
 export interface TemplateGroup {
   title: string;
@@ -18,8 +18,9 @@ export interface TemplateGroup {
 }
 
 const DISTANCE_STEP = 1_000;
+/** The round factor of service manuals, which give 60,000 mi as 96,000 km. */
+const KILOMETERS_PER_MILE = 1.6;
 /** The factor that service manuals use: 60,000 mi is printed as 96,000 km. */
-const KILOMETRES_PER_MILE = 1.6;
 
 /** Names with the same key are the same job: case, spacing and punctuation are ignored. */
 function toNameKey(name: string): string {
@@ -55,7 +56,7 @@ export function listTemplateGroups(
 /** Converts `miles` and rounds to the nearest thousand: 5,000 mi is 8,000 km. */
 function toRoundedDistance(miles: number, unit: DistanceUnit): number {
   if (unit === 'mi') return miles;
-  return Math.round((miles * KILOMETRES_PER_MILE) / DISTANCE_STEP) * DISTANCE_STEP;
+  return Math.round((miles * KILOMETERS_PER_MILE) / DISTANCE_STEP) * DISTANCE_STEP;
 }
 
 export function getTemplateIntervals(
@@ -69,13 +70,6 @@ export function getTemplateIntervals(
   };
 }
 
-function formatMonths(monthCount: number, locale: string): string {
-  if (monthCount === 1) return 'month';
-  return monthCount > 24 && monthCount % 12 === 0
-    ? formatCount(monthCount / 12, locale, 'year')
-    : formatCount(monthCount, locale, 'month');
-}
-
 /** `Every 5,000 mi or 6 months`, `Every month`, `Every 10 years` */
 export function describeTemplate(template: ServiceTemplate, unit: DistanceUnit, locale: string) {
   const { intervalDistance, intervalMonths, intervalGenHours } = getTemplateIntervals(
@@ -85,7 +79,7 @@ export function describeTemplate(template: ServiceTemplate, unit: DistanceUnit, 
   const parts = [
     intervalDistance && formatReading(intervalDistance, 'odometer', unit, locale),
     intervalGenHours && formatReading(intervalGenHours, 'genHours', unit, locale),
-    intervalMonths && formatMonths(intervalMonths, locale),
+    intervalMonths && formatMonthInterval(intervalMonths),
   ];
   return `Every ${parts.filter(Boolean).join(' or ')}`;
 }

@@ -13,10 +13,18 @@ export function formatRemaining(trigger: Trigger, unit: DistanceUnit, locale: st
   return `${amount} ${trigger.remaining > 0 ? 'left' : 'over'}`;
 }
 
-/** `Every 15,000 mi`, `Every month`, `Every 6 months` */
+/** Completes "Every": `month`, `24 months`, `10 years` */
+export function formatMonthInterval(monthCount: number): string {
+  if (monthCount === 1) return 'month';
+  return monthCount > 24 && monthCount % 12 === 0
+    ? `${monthCount / 12} years`
+    : `${monthCount} months`;
+}
+
+/** `Every 15,000 mi`, `Every 6 months` */
 export function formatInterval(trigger: Trigger, unit: DistanceUnit, locale: string): string {
   if (trigger.kind !== 'months') {
     return `Every ${formatReading(trigger.interval, trigger.kind, unit, locale)}`;
   }
-  return trigger.interval === 1 ? 'Every month' : `Every ${trigger.interval} months`;
+  return `Every ${formatMonthInterval(trigger.interval)}`;
 }
