@@ -6,6 +6,7 @@ import { SERVICE_STATUS_APPEARANCE } from '@/constants/appearance';
 import { useFormat } from '@/hooks/use-format';
 import { useToday } from '@/hooks/use-today';
 import { formatShortDate } from '@/lib/date-format';
+import { listBaselineWarnings } from '@/lib/service/baseline-warnings';
 import type { ScheduledItem } from '@/lib/service/schedule';
 import { formatInterval, formatRemaining } from '@/lib/service/trigger-text';
 import type { DistanceUnit } from '@/lib/units';
@@ -25,7 +26,8 @@ export function ServiceItemRow({ scheduled, unit, onDelete }: ServiceItemRowProp
   const { item, baseline, status, leadingTrigger: trigger } = scheduled;
   const { label: statusLabel, tone } = SERVICE_STATUS_APPEARANCE[status];
   const interval = formatInterval(trigger, unit, locale);
-  const caption = baseline.isEstimated ? 'Estimated' : undefined;
+  const [warning] = listBaselineWarnings(scheduled);
+  const caption = warning?.title ?? (baseline.isEstimated ? 'Estimated' : undefined);
   const value =
     trigger.kind === 'months' && status === 'ok'
       ? formatShortDate(trigger.dueDate, today)

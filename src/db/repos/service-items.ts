@@ -37,6 +37,13 @@ export async function findServiceItem(db: SqlExecutor, id: string): Promise<Serv
   return row && toServiceItem(row);
 }
 
+export async function listServiceItems(db: SqlExecutor, coachId: string): Promise<ServiceItem[]> {
+  const rows = await db.query<RowOf<ServiceItem>>('SELECT * FROM service_items WHERE coachId = ?', [
+    coachId,
+  ]);
+  return rows.map(toServiceItem);
+}
+
 function selectLatestReading(meter: Meter, intervalColumn: keyof ServiceItem): string {
   return `CASE WHEN item.${intervalColumn} IS NOT NULL THEN (
     SELECT json_object('date', completed.date, 'lifetimeValue', reading.lifetimeValue)

@@ -1,5 +1,5 @@
 import { getCurrentReadings } from '@/db/repos/readings';
-import { listServiceItemsWithCompletions } from '@/db/repos/service-items';
+import { listServiceItems } from '@/db/repos/service-items';
 import type { Coach } from '@/lib/records/coach';
 import { loadCoachMeters, loadServiceDetail } from '@/operations/service/load-service-detail';
 
@@ -20,10 +20,10 @@ export function useCoachMeters(coach: Coach) {
 
 export function useStarterData(coach: Coach) {
   return useLogbookQuery(['starterData', coach.id], async ({ db }) => {
-    const items = await listServiceItemsWithCompletions(db, coach.id);
+    const items = await listServiceItems(db, coach.id);
     return {
       readings: await getCurrentReadings(db, coach.id),
-      existingNames: items.map(({ item }) => item.name),
+      existingNames: items.map(({ name }) => name),
     };
   });
 }

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import type { ServiceStatus } from '../service-status';
+import type { Meter } from '../units';
 import { createIntegerField, dateField, nameField, notesField, readingField } from './fields';
 
 const intervalField = readingField.refine((value) => value > 0, 'Enter a number above 0');
@@ -39,6 +40,12 @@ export const serviceItemFieldsSchema = z
 
 export type ServiceItemFields = z.infer<typeof serviceItemFieldsSchema>;
 
+/** The field that holds the typed baseline of each meter. */
+export const BASELINE_FIELDS = {
+  odometer: 'lastDoneOdometer',
+  genHours: 'lastDoneGenHours',
+} as const;
+
 export interface ServiceItem extends ServiceItemFields {
   id: string;
   coachId: string;
@@ -48,4 +55,12 @@ export interface ServiceItem extends ServiceItemFields {
   genHoursSequence: number;
   /** The status at the last reminder sync, or null before the first. */
   notifiedStatus: ServiceStatus | null;
+}
+
+/** Returns the typed baseline of `meter`, or null. It is classified like the reading on an entry. */
+export function getTypedReading(item: ServiceItem, meter: Meter) {
+  const value = item[BASELINE_FIELDS[meter]];
+  if (value === null) return null;
+  const sequence = meter === 'odometer' ? item.odometerSequence : item.genHoursSequence;
+  return { source: 'entry' as const, date: item.lastDoneDate, value, sequence };
 }

@@ -1,7 +1,7 @@
 import type { CalendarDate } from '../calendar-date';
 import { roundReading } from '../decimal';
 import { classifyReading, getMeterOffset, type MeterEvent } from '../readings/meter-history';
-import type { ServiceItem } from '../records/service-item';
+import { getTypedReading, type ServiceItem } from '../records/service-item';
 import type { ServiceBaseline } from '../service-status';
 import type { Meter } from '../units';
 
@@ -22,11 +22,6 @@ export interface ResolvedBaseline extends ServiceBaseline {
   correctedMeters: Meter[];
 }
 
-interface TypedReading {
-  value: number | null;
-  sequence: number;
-}
-
 function isAtOrAfter(reading: DatedReading, otherReading: DatedReading): boolean {
   if (reading.date !== otherReading.date) return reading.date > otherReading.date;
   return reading.lifetimeValue >= otherReading.lifetimeValue;
@@ -34,7 +29,7 @@ function isAtOrAfter(reading: DatedReading, otherReading: DatedReading): boolean
 
 function resolveMeterBaseline(
   item: ServiceItem,
-  { value, sequence }: TypedReading,
+  meter: Meter,
   completion: DatedReading | null,
   events: MeterEvent[],
 ): { value: number | null; isCorrected: boolean } {
@@ -44,10 +39,11 @@ function resolveMeterBaseline(
     value: completion && toCurrentMeter(completion.lifetimeValue),
     isCorrected: false,
   };
-  if (value === null) return completedBaseline;
+  const typedReading = getTypedReading(item, meter);
+  if (!typedReading) return completedBaseline;
 
-  const date = item.lastDoneDate;
-  const typed = classifyReading({ source: 'entry', date, value, sequence }, events);
+  const { date } = typedReading;
+  const typed = classifyReading(typedReading, events);
   const lifetimeValue = typed.correctedLifetimeValue;
   const isReplaced =
     completion !== null &&
@@ -63,18 +59,8 @@ export function resolveBaseline(
   completion: LatestCompletion,
   events: Record<Meter, MeterEvent[]>,
 ): ResolvedBaseline {
-  const odometer = resolveMeterBaseline(
-    item,
-    { value: item.lastDoneOdometer, sequence: item.odometerSequence },
-    completion.odometer,
-    events.odometer,
-  );
-  const genHours = resolveMeterBaseline(
-    item,
-    { value: item.lastDoneGenHours, sequence: item.genHoursSequence },
-    completion.genHours,
-    events.genHours,
-  );
+  const odometer = resolveMeterBaseline(item, 'odometer', completion.odometer, events.odometer);
+  const genHours = resolveMeterBaseline(item, 'genHours', completion.genHours, events.genHours);
   const correctedMeters: Meter[] = [];
   if (odometer.isCorrected && item.intervalDistance !== null) correctedMeters.push('odometer');
   if (genHours.isCorrected && item.intervalGenHours !== null) correctedMeters.push('genHours');

@@ -3,7 +3,11 @@ import type { CalendarDate } from '../calendar-date';
 import { formatNumberInput, parseNumberInput } from '../number-input';
 import { classifyReading } from '../readings/meter-history';
 import { listCoachMeters } from '../readings/meter-labels';
-import { serviceItemFieldsSchema, type ServiceItem } from '../records/service-item';
+import {
+  BASELINE_FIELDS,
+  serviceItemFieldsSchema,
+  type ServiceItem,
+} from '../records/service-item';
 import {
   getDefaultThresholds,
   type ServiceBaseline,
@@ -12,11 +16,6 @@ import {
 } from '../service-status';
 import { formatReading, type Meter } from '../units';
 import type { CoachMeters } from './service-detail';
-
-export const BASELINE_FIELDS = {
-  odometer: 'lastDoneOdometer',
-  genHours: 'lastDoneGenHours',
-} as const;
 
 type NumberFieldName =
   keyof ServiceIntervals | keyof ServiceThresholds | (typeof BASELINE_FIELDS)[Meter];

@@ -34,7 +34,7 @@ export async function saveWithAttachments(
   context: OperationContext,
   parent: AttachmentParent,
   drafts: AttachmentDraft[],
-  writeParent: (tx: SqlExecutor) => Promise<void>,
+  writeParent: (tx: SqlExecutor) => Promise<unknown>,
 ): Promise<void> {
   const deletedAttachments = await context.db.runTransaction(async (tx) => {
     await writeParent(tx);
@@ -49,7 +49,7 @@ export async function saveWithAttachments(
 export function deleteWithAttachments(
   context: OperationContext,
   parent: AttachmentParent,
-  deleteParent: (tx: SqlExecutor) => Promise<void>,
+  deleteParent: (tx: SqlExecutor) => Promise<unknown>,
 ): Promise<void> {
   return runDeletion(context, async (tx) => {
     const attachments = await listAttachments(tx, parent);

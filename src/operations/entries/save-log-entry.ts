@@ -13,7 +13,7 @@ import { UserFacingError } from '@/lib/user-facing-error';
 
 import { saveWithAttachments } from '../attachments/attachment-transactions';
 import { getToday, type OperationContext } from '../context';
-import { trackReadingChanges } from '../readings/track-reading-changes';
+import { runReadingWrite } from '../readings/run-reading-write';
 import { syncEntryReadings } from '../readings/write-readings';
 import { loadServiceSchedule } from '../service/load-service-schedule';
 
@@ -37,7 +37,7 @@ async function writeLogEntry(
   tx: SqlExecutor,
   id: string,
   input: LogEntryInput,
-) {
+): Promise<ReadingChange[]> {
   const fields = logEntryFieldsSchema.parse(input.fields);
   const today = getToday(context);
   const dateError = getEntryDateError(fields, today);
@@ -49,7 +49,8 @@ async function writeLogEntry(
   const entry = { ...fields, id, coachId: input.coachId, isFromPreviousOwner };
   const category = (await findCategorySpelling(tx, entry)) ?? entry.category;
   await upsertLogEntries(tx, [{ ...entry, category }]);
-  await syncEntryReadings(tx, await getCoach(tx, input.coachId), entry);
+  const coach = await getCoach(tx, input.coachId);
+  return runReadingWrite(tx, coach.id, () => syncEntryReadings(tx, coach, entry));
 }
 
 /** Call it after settling what `previewLogEntry` reports. Resolves to the entry's id. */
@@ -92,9 +93,7 @@ export function previewLogEntry(
 ): Promise<LogEntryPreview> {
   const id = input.id ?? context.services.crypto.createId();
   return runDryTransaction(context.db, async (tx) => {
-    const readingChanges = await trackReadingChanges(tx, input.coachId, () =>
-      writeLogEntry(context, tx, id, input),
-    );
+    const readingChanges = await writeLogEntry(context, tx, id, input);
     return { readingChanges, missingMeters: await listMissingMeters(context, tx, input) };
   });
 }

@@ -3,7 +3,7 @@ import { findReading } from '@/db/repos/readings';
 import type { ReadingChange } from '@/lib/readings/reading-change';
 
 import type { OperationContext } from '../context';
-import { trackReadingChanges } from './track-reading-changes';
+import { runReadingWrite } from './run-reading-write';
 import { removeReading } from './write-readings';
 
 async function deleteStandaloneReading(
@@ -15,7 +15,7 @@ async function deleteStandaloneReading(
   if (reading.entryId !== null) {
     throw new Error(`Reading sequence=${sequence} belongs to entry id=${reading.entryId}`);
   }
-  return trackReadingChanges(tx, reading.coachId, () => removeReading(tx, reading));
+  return runReadingWrite(tx, reading.coachId, () => removeReading(tx, reading));
 }
 
 /** Deletes a manual reading, correction or replacement. A reading on an entry is edited there. */

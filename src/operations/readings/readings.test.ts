@@ -84,7 +84,7 @@ describe('after a fill is mistyped as 425,000', () => {
   });
 
   it('previewing the deletion changes nothing', async () => {
-    await previewLogEntryDeletion(context, { id: entryId, coachId });
+    await previewLogEntryDeletion(context, { id: entryId });
     expect(await loadReading(context, coachId)).toBe(425_000);
   });
 

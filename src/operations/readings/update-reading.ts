@@ -10,6 +10,7 @@ import type { Meter } from '@/lib/units';
 import { getToday, type OperationContext } from '../context';
 import { appendReadings } from './write-readings';
 import { loadServiceSchedule } from '../service/load-service-schedule';
+import { lowerEstimates } from '../service/lower-estimates';
 
 export interface ReadingUpdate {
   coachId: string;
@@ -43,6 +44,8 @@ export async function recordManualReading(
       entryId: null,
     },
   ]);
+  // An estimate may still hold the value of a deleted first reading.
+  if (!current) await lowerEstimates(tx, coachId, meter);
 }
 
 /** Call it after the owner has confirmed what `previewReadingUpdate` reports. */

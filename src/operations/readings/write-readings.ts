@@ -42,8 +42,13 @@ async function reclassifyReadings(
   await upsertReadings(tx, changedReadings);
 }
 
-export async function reclassifyMeter(tx: SqlExecutor, coachId: string, meter: ReadingMeter) {
+async function reclassifyMeter(tx: SqlExecutor, coachId: string, meter: ReadingMeter) {
   await reclassifyReadings(tx, coachId, meter, await listMeterReadings(tx, coachId, meter));
+}
+
+export async function reclassifyDistances(tx: SqlExecutor, coachId: string): Promise<void> {
+  await reclassifyMeter(tx, coachId, 'odometer');
+  await reclassifyMeter(tx, coachId, 'towOdometer');
 }
 
 /** Updates the readings that `reading` affects, after it was inserted or deleted. */

@@ -1,19 +1,22 @@
 import type { StarterSchedule } from '@/lib/service/starter-form';
 import { METERS } from '@/lib/units';
 
-import type { OperationContext } from '../context';
-import { addServiceItems } from './save-service-item';
-import { updateReading } from '../readings/update-reading';
+import { getToday, type OperationContext } from '../context';
+import { writeServiceItem } from './save-service-item';
+import { recordManualReading } from '../readings/update-reading';
 
-/** Records the first readings that the items count from, and then adds the items. */
-export async function addStarterSchedule(
+/** Adds the items and the first readings that they count from, or none of them. */
+export function addStarterSchedule(
   context: OperationContext,
   coachId: string,
   { items, firstReadings }: StarterSchedule,
 ): Promise<void> {
-  for (const meter of METERS) {
-    const value = firstReadings[meter];
-    if (value !== undefined) await updateReading(context, { coachId, meter, value });
-  }
-  await addServiceItems(context, coachId, items);
+  return context.db.runTransaction(async (tx) => {
+    for (const meter of METERS) {
+      const value = firstReadings[meter];
+      if (value === undefined) continue;
+      await recordManualReading(tx, { coachId, meter, value }, getToday(context));
+    }
+    for (const fields of items) await writeServiceItem(context, tx, { coachId, fields });
+  });
 }

@@ -21,7 +21,7 @@ export interface ServiceItemInput {
   fields: ServiceItemFields;
 }
 
-async function writeServiceItem(
+export async function writeServiceItem(
   context: OperationContext,
   tx: SqlExecutor,
   input: ServiceItemInput,
@@ -63,15 +63,4 @@ export function saveServiceItem(
   input: ServiceItemInput,
 ): Promise<string> {
   return context.db.runTransaction((tx) => writeServiceItem(context, tx, input));
-}
-
-/** Adds all of the items or none. */
-export function addServiceItems(
-  context: OperationContext,
-  coachId: string,
-  items: ServiceItemFields[],
-): Promise<void> {
-  return context.db.runTransaction(async (tx) => {
-    for (const fields of items) await writeServiceItem(context, tx, { coachId, fields });
-  });
 }

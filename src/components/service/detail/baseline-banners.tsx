@@ -1,19 +1,15 @@
 import { router } from 'expo-router';
 
 import { Banner } from '@/components/ui/banner';
+import { listBaselineWarnings } from '@/lib/service/baseline-warnings';
 import type { ScheduledItem } from '@/lib/service/schedule';
 
-const CORRECTION_TITLES = { odometer: 'Check odometer', genHours: 'Check hours' };
-
-/** Says when the baseline is an estimate or was lowered by a correction, and offers to replace it. */
+/** Says when the baseline is an estimate or needs checking, and offers to replace it. */
 export function BaselineBanners({ scheduled }: { scheduled: ScheduledItem }) {
-  const { item, baseline, triggers } = scheduled;
-  const correctedMeters = baseline.correctedMeters.filter((meter) =>
-    triggers.some(({ kind }) => kind === meter),
-  );
-  const openBaselineForm = () => router.push(`/service-items/${item.id}/edit?baseline=1`);
+  const warnings = listBaselineWarnings(scheduled);
+  const openBaselineForm = () => router.push(`/service-items/${scheduled.item.id}/edit?baseline=1`);
 
-  if (baseline.isEstimated && correctedMeters.length === 0) {
+  if (scheduled.baseline.isEstimated && warnings.length === 0) {
     return (
       <Banner
         message="This counts from an estimate until you give the real date or mark it done."
@@ -21,13 +17,13 @@ export function BaselineBanners({ scheduled }: { scheduled: ScheduledItem }) {
       />
     );
   }
-  return correctedMeters.map((meter) => (
+  return warnings.map(({ meter, title, message }) => (
     <Banner
       key={meter}
       tone="dueSoon"
       icon="warning"
-      title={CORRECTION_TITLES[meter]}
-      message="The last-done reading is above a correction you made later, so this item counts from the corrected reading."
+      title={title}
+      message={message}
       action={{ label: 'Fix the reading', onPress: openBaselineForm }}
     />
   ));

@@ -11,11 +11,8 @@ import type { ItemForm } from '@/hooks/service/use-item-form';
 import { useFormat } from '@/hooks/use-format';
 import { formatDate } from '@/lib/date-format';
 import { getMeterLabel, listCoachMeters } from '@/lib/readings/meter-labels';
-import {
-  BASELINE_FIELDS,
-  getEstimatedBaseline,
-  type ItemFormContext,
-} from '@/lib/service/item-form';
+import { BASELINE_FIELDS } from '@/lib/records/service-item';
+import { getEstimatedBaseline, type ItemFormContext } from '@/lib/service/item-form';
 import type { ServiceDetail } from '@/lib/service/service-detail';
 import { getMeterUnit, type Meter } from '@/lib/units';
 
