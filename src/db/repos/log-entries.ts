@@ -131,12 +131,7 @@ export async function findCategorySpelling(
 
 /** Writes entries and their completed items, but not their readings. */
 export async function upsertLogEntries(db: SqlExecutor, entries: LogEntryRecord[]): Promise<void> {
-  const entryRows = entries.map((entry) => ({
-    ...entry,
-    categoryKey: toCategoryKey(entry.category),
-  }));
-  await insertRows(db, 'log_entries', [...RECORD_COLUMNS, 'categoryKey'], entryRows, 'id');
-
+  // Items first: each item that follows its entry would erase and rewrite the entry's search terms.
   await db.query('DELETE FROM completed_items WHERE entryId IN (SELECT value FROM json_each(?))', [
     JSON.stringify(entries.map(({ id }) => id)),
   ]);
@@ -149,6 +144,12 @@ export async function upsertLogEntries(db: SqlExecutor, entries: LogEntryRecord[
     ['entryId', 'position', 'serviceItemId', 'name', 'date'],
     completedRows,
   );
+
+  const entryRows = entries.map((entry) => ({
+    ...entry,
+    categoryKey: toCategoryKey(entry.category),
+  }));
+  await insertRows(db, 'log_entries', [...RECORD_COLUMNS, 'categoryKey'], entryRows, 'id');
 }
 
 /** Foreign keys and triggers delete the entry's readings, completed items and attachment rows. */

@@ -74,7 +74,7 @@ CREATE INDEX log_entries_by_category ON log_entries (coachId, categoryKey, date)
 
 -- date repeats the entry's date, so that an item's latest completion is one index lookup.
 CREATE TABLE completed_items (
-  entryId TEXT NOT NULL REFERENCES log_entries (id) ON DELETE CASCADE,
+  entryId TEXT NOT NULL REFERENCES log_entries (id) ON DELETE CASCADE DEFERRABLE INITIALLY DEFERRED,
   position INTEGER NOT NULL,
   serviceItemId TEXT REFERENCES service_items ON DELETE SET NULL,
   name TEXT NOT NULL,
