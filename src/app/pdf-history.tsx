@@ -5,5 +5,5 @@ import { useSelectedCoach } from '@/hooks/use-selected-coach';
 
 export default function PdfHistoryRoute() {
   const coach = useSelectedCoach();
-  return coach ? <PdfHistoryScreen coach={coach} /> : <Redirect href="/" />;
+  return coach ? <PdfHistoryScreen key={coach.id} coach={coach} /> : <Redirect href="/" />;
 }

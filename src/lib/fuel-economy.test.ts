@@ -90,6 +90,12 @@ describe('calculateFuelEconomy', () => {
     expect(calculateFuelEconomy(fills, 'gal').averageEconomy).toBe(8);
   });
 
+  it('closes a segment with the larger of two full fills at one stop', () => {
+    const stop = { date: '2026-03-02' };
+    const fills = buildFills([1_000, 50], [1_400, 2, stop], [1_400, 50, stop]);
+    expect(calculateFuelEconomy(fills, 'gal').averageEconomy).toBe(8);
+  });
+
   it('reports a segment that opens before fromDate', () => {
     const fills = buildFills([0, 50], [400, 40], [800, 50]);
     expect(calculateFuelEconomy(fills, 'gal', '2026-03-03').averageEconomy).toBe(8);

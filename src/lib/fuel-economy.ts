@@ -41,12 +41,17 @@ export interface FuelEconomy {
 /** The kinds that have a sequence. Null is that of imported fills that name no kind. */
 export const ENGINE_FUEL_KINDS = ['diesel', 'gas', null] as const;
 
-/** Within a date, a fill without an odometer is last, and a partial fill precedes its top-up. */
+/**
+ * Within a date, a fill without an odometer is last. At one odometer, a partial fill precedes the
+ * full one, and a larger fill a smaller one. The id, which an import regenerates, orders only duplicates.
+ */
 function compareFills(first: Fill, second: Fill): number {
   return (
     compareDates(first.date, second.date) ||
     (first.odometer ?? Number.MAX_VALUE) - (second.odometer ?? Number.MAX_VALUE) ||
     Number(second.isPartialFill) - Number(first.isPartialFill) ||
+    Number(second.hasMissedFill) - Number(first.hasMissedFill) ||
+    (second.fuelVolume ?? 0) - (first.fuelVolume ?? 0) ||
     (first.id < second.id ? -1 : 1)
   );
 }

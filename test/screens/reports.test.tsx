@@ -66,6 +66,13 @@ describe('Reports', () => {
     expect(screen.getByText('Plus $62.70, counted separately')).toBeOnTheScreen();
   });
 
+  it('counts the nights that were paid in another currency', async () => {
+    const stay = buildEntry('campground', { nights: 4, costMinor: 14_000 });
+    await openScreen([TOLL, stay, { ...stay, nights: 3, currency: 'CAD' }]);
+    expect(await screen.findByText('4 paid in USD')).toBeOnTheScreen();
+    expect(screen.getByText('7')).toBeOnTheScreen();
+  });
+
   it('opens the Log on a tapped category', async () => {
     await openScreen([TOLL, DINNER]);
     await pressButton(/^Tolls, 1 entry/);

@@ -39,7 +39,7 @@ export function ReportSections({
       <CategoryList spending={spending} range={report.filter.range} />
       {spending.months.length > 1 && <MonthSection months={spending.months} />}
       <EconomySection coach={coach} economy={report.economy} />
-      <TravelSection coach={coach} travel={report.travel} spending={spending} />
+      <TravelSection coach={coach} report={report} spending={spending} />
     </>
   );
 }

@@ -4,20 +4,28 @@ import { SectionHeader } from '@/components/ui/section-header';
 import { useFormat } from '@/hooks/use-format';
 import { formatDateRange } from '@/lib/date-range';
 import type { Coach } from '@/lib/records/coach';
-import { findTravelCost, type Travel } from '@/lib/reports/report';
-import type { Spending } from '@/lib/reports/spending';
+import { findTravelCost, type Report } from '@/lib/reports/report';
+import { countNights, type Spending } from '@/lib/reports/spending';
 
 interface TravelSectionProps {
   coach: Coach;
-  travel: Travel | null;
+  report: Report;
   spending: Spending;
 }
 
 /** Shows the amounts behind the cost per distance and the cost per night. */
-export function TravelSection({ coach, travel, spending }: TravelSectionProps) {
+export function TravelSection({ coach, report, spending }: TravelSectionProps) {
   const { formatMoney, formatNumber, formatReading } = useFormat();
+  const { travel } = report;
   const { stays, currency } = spending;
   const travelCost = findTravelCost(travel, currency);
+  const nightCount = countNights(report.spendings);
+
+  function describeNights() {
+    if (nightCount === 0) return 'Needs a campground stay with its nights.';
+    if (stays?.nightCount === nightCount) return 'By arrival date';
+    return `${stays ? formatNumber(stays.nightCount) : 'None'} paid in ${currency}`;
+  }
 
   return (
     <>
@@ -36,8 +44,8 @@ export function TravelSection({ coach, travel, spending }: TravelSectionProps) {
           icon="tent"
           tone="campground"
           title="Nights camped"
-          subtitle={stays ? 'By arrival date' : 'Needs a campground stay with its nights.'}
-          value={stays ? formatNumber(stays.nightCount) : undefined}
+          subtitle={describeNights()}
+          value={nightCount > 0 ? formatNumber(nightCount) : undefined}
           caption={stays?.costMinor ? formatMoney({ ...stays, currency }) : null}
         />
       </RowGroup>

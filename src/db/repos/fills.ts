@@ -4,7 +4,6 @@ import type { FuelKind } from '@/lib/records/log-entry';
 import type { ReadingMeter } from '@/lib/records/reading';
 
 import { queryRow, type SqlExecutor } from '../database';
-import type { RowOf } from '../rows';
 
 /** One coach's fills of one kind. */
 export interface FillSequence {
@@ -25,25 +24,44 @@ function toParameters({ coachId, fuelKind, excludedId }: FillSequence) {
   return [coachId, fuelKind, excludedId ?? null];
 }
 
+type FillTuple = [
+  id: string,
+  date: CalendarDate,
+  odometer: number | null,
+  fuelVolume: number | null,
+  fuelVolumeUnit: Fill['fuelVolumeUnit'],
+  isPartialFill: number,
+  hasMissedFill: number,
+];
+
+/** Selects one JSON array, since the driver's cost for each row would dominate an all-time report. */
 export async function listFills(
   db: SqlExecutor,
   sequence: FillSequence,
   from: CalendarDate,
   to: CalendarDate,
 ): Promise<Fill[]> {
-  const rows = await db.query<RowOf<Fill>>(
-    `SELECT fill.id, fill.date, reading.lifetimeValue AS odometer, fuelVolume, fuelVolumeUnit,
-       fuelKind, isPartialFill, hasMissedFill
+  const row = await queryRow<{ fillsJson: string }>(
+    db,
+    `SELECT json_group_array(json_array(fill.id, fill.date, reading.lifetimeValue, fuelVolume,
+       fuelVolumeUnit, isPartialFill, hasMissedFill)) AS fillsJson
      FROM log_entries AS fill INDEXED BY fills_by_date
      LEFT JOIN readings AS reading INDEXED BY readings_by_entry ON ${IS_FILL_READING}
      WHERE ${IS_IN_SEQUENCE} AND fill.date BETWEEN ?5 AND ?6`,
     [...toParameters(sequence), sequence.meter, from, to],
   );
-  return rows.map((row) => ({
-    ...row,
-    isPartialFill: row.isPartialFill === 1,
-    hasMissedFill: row.hasMissedFill === 1,
-  }));
+  return (JSON.parse(row?.fillsJson ?? '[]') as FillTuple[]).map(
+    ([id, date, odometer, fuelVolume, fuelVolumeUnit, isPartialFill, hasMissedFill]) => ({
+      id,
+      date,
+      odometer,
+      fuelVolume,
+      fuelVolumeUnit,
+      fuelKind: sequence.fuelKind,
+      isPartialFill: isPartialFill === 1,
+      hasMissedFill: hasMissedFill === 1,
+    }),
+  );
 }
 
 /** Resolves to the date of the last fill before `date` that drops a segment, or else of the first fill. */

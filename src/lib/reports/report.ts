@@ -9,7 +9,7 @@ export interface ReportFilter {
   categoryKeys: readonly string[];
 }
 
-/** The part of a range that the coach's own odometer readings cover. */
+/** The dates that the coach's own odometer readings cover. `from` can precede the report's range. */
 export interface Travel {
   from: CalendarDate;
   to: CalendarDate;

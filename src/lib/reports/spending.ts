@@ -104,3 +104,8 @@ export function summarizeSpending(groups: EntryGroup[], months: MonthTotal[]): S
     )
     .sort((first, second) => second.entryCount - first.entryCount);
 }
+
+/** Unlike their costs, the nights of all currencies add up. */
+export function countNights(spendings: Spending[]): number {
+  return spendings.reduce((sum, { stays }) => sum + (stays?.nightCount ?? 0), 0);
+}

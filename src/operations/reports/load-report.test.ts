@@ -105,6 +105,18 @@ describe('travel', () => {
     expect(calculateDistanceCost(travel, 'USD')).toEqual({ currency: 'USD', costMinor: 150 });
   });
 
+  it('counts the costs since a reading before the range, as it does the distance', async () => {
+    await addRecord('expense', '2026-02-02', { odometer: 1_000 });
+    await addRecord('expense', '2026-02-15', { costMinor: 130_000 });
+    await addRecord('expense', '2026-03-02', { costMinor: 20_000, odometer: 2_500 });
+    expect((await loadFiltered({ range: MARCH })).travel).toEqual({
+      from: '2026-02-03',
+      to: '2026-03-02',
+      distance: 1_500,
+      costs: [{ currency: 'USD', costMinor: 150_000 }],
+    });
+  });
+
   it('ignores a reading from long before the range', async () => {
     await addRecord('expense', '2025-06-01', { odometer: 100 });
     await addRecord('expense', '2026-03-02', { odometer: 9_000 });
@@ -146,5 +158,53 @@ describe('travel', () => {
     await addRecord('fuel', '2026-03-09', { odometer: 95_000 });
 
     expect((await loadFiltered()).travel?.distance).toBe(600);
+  });
+});
+
+describe('a towable in kilometres, with a trip abroad and a replaced hub meter', () => {
+  beforeEach(async () => {
+    const coachId = await addCoach(context, { unit: 'km', isTowable: true, odometer: null });
+    coach = await getCoach(context.db, coachId);
+    const litres = { fuelKind: 'gas', fuelVolumeUnit: 'L', currency: 'CAD' } as const;
+    const gallons = { fuelKind: 'gas', fuelVolumeUnit: 'gal', currency: 'USD' } as const;
+    await addRecord('maintenance', '2026-03-01', { odometer: 8_000, currency: 'CAD' });
+    await addRecord('fuel', '2026-03-02', {
+      ...litres,
+      odometer: 90_000,
+      fuelVolume: 80,
+      costMinor: 12_000,
+    });
+    await addRecord('fuel', '2026-03-05', {
+      ...litres,
+      odometer: 90_400,
+      fuelVolume: 100,
+      costMinor: 15_000,
+    });
+    await addRecord('fuel', '2026-03-09', {
+      ...gallons,
+      odometer: 90_900,
+      fuelVolume: 25,
+      costMinor: 9_000,
+    });
+    await replaceMeter(context, {
+      coachId,
+      meter: 'odometer',
+      date: '2026-03-06',
+      oldMeterValue: 8_350,
+      newMeterValue: 0,
+      value: 0,
+    });
+    await addRecord('maintenance', '2026-03-10', { odometer: 250, currency: 'CAD' });
+  });
+
+  it("measures economy on the tow vehicle's odometer, in litres", async () => {
+    // 900 km on 100 L and 25 gal (94.635 L).
+    expect((await loadFiltered({ range: MARCH })).economy.averageEconomy).toBeCloseTo(4.624, 3);
+  });
+
+  it("divides one currency's costs by the distance on both meters", async () => {
+    // CA$270.00 over 350 km and 250 km.
+    const { travel } = await loadFiltered({ range: MARCH });
+    expect(calculateDistanceCost(travel, 'CAD')).toEqual({ currency: 'CAD', costMinor: 45 });
   });
 });

@@ -15,17 +15,20 @@ import { listCategories, summarizeSpending } from '@/lib/reports/spending';
 
 import { loadFuelEconomy } from '../fuel/load-fuel-economy';
 
-/** An older reading would add the distance of months whose costs are outside the range. */
+/** An older reading would add the distance and the costs of whole months before the range. */
 const MAX_OPENING_READING_AGE_DAYS = 31;
 
-/** Resolves to where the odometer stood when the range began, or else to its first reading in it. */
+/**
+ * Resolves to the last reading before `range`, or else to the first one in it. `date` is the first
+ * date whose costs belong to the distance from that reading.
+ */
 async function findOdometerStart(db: SqlExecutor, coachId: string, range: DateRange) {
   if (range.from !== null) {
     const opening = await findOdometerEnd(db, coachId, {
       from: addDays(range.from, -MAX_OPENING_READING_AGE_DAYS),
       to: addDays(range.from, -1),
     });
-    if (opening) return { date: range.from, lifetimeValue: opening.lifetimeValue };
+    if (opening) return { date: addDays(opening.date, 1), lifetimeValue: opening.lifetimeValue };
   }
   return findFirstOdometerReading(db, coachId, range);
 }
@@ -42,7 +45,7 @@ async function loadTravel(
   return {
     ...range,
     distance: roundReading(end.lifetimeValue - start.lifetimeValue),
-    costs: sumByCurrency(await listEntryGroups(db, { ...filter, range })),
+    costs: sumByCurrency(await listMonthTotals(db, { ...filter, range })),
   };
 }
 
