@@ -34,7 +34,7 @@ import {
 } from './read-cells';
 import type { ImportChoices, ImportField, RowValues } from './types';
 
-const LITRES_PER_UK_GALLON = 4.54609;
+const LITERS_PER_UK_GALLON = 4.54609;
 
 /** The fields whose entry property has another name. */
 const FIELDS_BY_PROPERTY: Partial<Record<keyof LogEntryFields, ImportField>> = {
@@ -76,7 +76,7 @@ function readFuel(values: RowValues, currency: string, { notation, choices }: Co
   const unitPrice = readNumber(values, 'fuelUnitPrice', notation, choices);
   const statedUnit = inferVolumeUnit(values);
   const unit = statedUnit ?? choices.volumeUnit;
-  const factor = unit === 'ukGal' ? LITRES_PER_UK_GALLON : 1;
+  const factor = unit === 'ukGal' ? LITERS_PER_UK_GALLON : 1;
   const hasUnit = statedUnit !== undefined || volume !== null || unitPrice !== null;
   const storedUnit = unit === 'ukGal' ? 'L' : unit;
   return {

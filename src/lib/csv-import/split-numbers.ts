@@ -2,9 +2,7 @@
 import { FIELD_LABELS } from './labels';
 import { sampleColumn } from './headers';
 import { findMappedField } from './column-mapping';
-import { NUMBER_FIELDS, type ImportField, type ImportTable } from './types';
-
-const TEXT_FIELDS: ImportField[] = ['type', 'category', 'title', 'place', 'location', 'notes'];
+import { NUMBER_FIELDS, TEXT_FIELDS, type ImportTable } from './types';
 
 const HEAD_PATTERN = /^\D{0,4}[1-9]\d{0,2}$/;
 const TAIL_PATTERN = /^\d{3}(\.\d+)?\s*$/;

@@ -44,6 +44,16 @@ export type ImportField =
   | 'volumeUnit'
   | 'vehicle';
 
+export const TEXT_FIELDS: readonly ImportField[] = [
+  'type',
+  'category',
+  'title',
+  'place',
+  'location',
+  'notes',
+  'serviceItems',
+];
+
 /** The index of each field's column. */
 export type ColumnMapping = Partial<Record<ImportField, number>>;
 

@@ -28,6 +28,7 @@ export async function separateDuplicates(
       storedCounts.set(key, (storedCounts.get(key) ?? 0) + 1);
     }
   });
+  if (storedCounts.size === 0) return { newRows: rows, duplicateRows: [] };
 
   const newRows: ImportedRow[] = [];
   const duplicateRows: ImportedRow[] = [];

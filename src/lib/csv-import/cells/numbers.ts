@@ -13,6 +13,9 @@ const NUMBER_CELL_PATTERN = /^(\D*?)([.,]?\d(?:[\d.,'’\s]*\d)?)(\D*)$/;
 /** `1,234` and `1.234` are valid with either decimal separator, and differ by a factor of 1,000. */
 const AMBIGUOUS_PATTERN = /^[1-9]\d{0,2}[.,]\d{3}$/;
 
+/** Most cells. They need no splitting, and read the same with either decimal separator. */
+const PLAIN_NUMBER_PATTERN = /^\d+(\.\d{1,2})?$/;
+
 export interface NumberCell {
   digits: string;
   isNegative: boolean;
@@ -22,11 +25,11 @@ export interface NumberCell {
 
 /** Splits `-$1,234.56`, `(12.50)` or `40.1 gal`. Returns null for text that is not one number. */
 export function splitNumberCell(text: string): NumberCell | null {
+  if (PLAIN_NUMBER_PATTERN.test(text)) return { digits: text, isNegative: false, mark: '' };
   const match = NUMBER_CELL_PATTERN.exec(text);
   if (!match) return null;
   const [, prefix = '', digits = '', suffix = ''] = match;
   const affixes = prefix + suffix;
-  if (affixes === '') return { digits, isNegative: false, mark: '' };
   return {
     digits,
     isNegative: /[-−–(]/.test(prefix) || /^\s*-/.test(suffix),
@@ -49,6 +52,8 @@ export function findDecimalSeparator(cell: NumberCell): DecimalSeparator | null 
 
 /** `separator` decides an ambiguous number. Any other number can be read in only one way. */
 export function parseNumberCell(cell: NumberCell, separator: DecimalSeparator): number | null {
-  const magnitude = parseDecimal(cell.digits, LOCALES_BY_SEPARATOR[separator]);
+  const magnitude = PLAIN_NUMBER_PATTERN.test(cell.digits)
+    ? Number(cell.digits)
+    : parseDecimal(cell.digits, LOCALES_BY_SEPARATOR[separator]);
   return magnitude && cell.isNegative ? -magnitude : magnitude;
 }

@@ -2,10 +2,12 @@
 import type { EntryType, FuelKind } from '../../records/log-entry';
 import type { DistanceUnit, VolumeUnit } from '../../units';
 
-/** The app stores UK gallons as litres. */
+/** The app stores UK gallons as liters. */
 export type ImportVolumeUnit = VolumeUnit | 'ukGal';
 
 type WordPatterns<Value> = [Value, RegExp][];
+
+const MAX_CACHE_SIZE = 200;
 
 /** Returns lower-case words without accents, separated by single spaces. */
 export function toWords(text: string): string {
@@ -18,10 +20,19 @@ export function toWords(text: string): string {
     .trim();
 }
 
-function findByWords<Value>(patterns: WordPatterns<Value>, text: string | undefined) {
-  if (!text) return undefined;
-  const words = toWords(text);
-  return patterns.find(([, pattern]) => pattern.test(words))?.[0];
+/** Returns a function that gives the value of the first pattern that a cell's words match. */
+function createWordFinder<Value>(patterns: WordPatterns<Value>) {
+  // A column repeats a few words in every row, and each is looked up several times.
+  const cache = new Map<string, Value | undefined>();
+  return (text: string | undefined): Value | undefined => {
+    if (!text) return undefined;
+    if (!cache.has(text)) {
+      if (cache.size >= MAX_CACHE_SIZE) cache.clear();
+      const words = toWords(text);
+      cache.set(text, patterns.find(([, pattern]) => pattern.test(words))?.[0]);
+    }
+    return cache.get(text);
+  };
 }
 
 /** Drivvo translates Yes and No. */
@@ -67,8 +78,8 @@ const ENTRY_TYPE_PATTERNS: WordPatterns<EntryType> = [
   ['restaurant', /^(restaurants?|dining( out)?|meals?|eating out|breakfast|lunch|dinner)$/],
 ];
 
-export const findFlag = (text?: string) => findByWords(FLAG_PATTERNS, text);
-export const findDistanceUnit = (text?: string) => findByWords(DISTANCE_UNIT_PATTERNS, text);
-export const findVolumeUnit = (text?: string) => findByWords(VOLUME_UNIT_PATTERNS, text);
-export const findFuelKind = (text?: string) => findByWords(FUEL_KIND_PATTERNS, text);
-export const findEntryType = (text?: string) => findByWords(ENTRY_TYPE_PATTERNS, text);
+export const findFlag = createWordFinder(FLAG_PATTERNS);
+export const findDistanceUnit = createWordFinder(DISTANCE_UNIT_PATTERNS);
+export const findVolumeUnit = createWordFinder(VOLUME_UNIT_PATTERNS);
+export const findFuelKind = createWordFinder(FUEL_KIND_PATTERNS);
+export const findEntryType = createWordFinder(ENTRY_TYPE_PATTERNS);

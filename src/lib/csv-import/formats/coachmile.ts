@@ -1,6 +1,12 @@
 import { CSV_COLUMNS, CSV_DETAIL_COLUMNS, unescapeCsvText } from '../../reports/csv-format';
 import { findColumnIndex, findColumns, findTable, toHeaderKey, type ColumnNames } from '../headers';
-import type { CsvRow, ImportField, ImportSource, RowValues } from '../types';
+import {
+  TEXT_FIELDS,
+  type CsvRow,
+  type ImportField,
+  type ImportSource,
+  type RowValues,
+} from '../types';
 
 type ExportColumn = (typeof CSV_COLUMNS)[number] | (typeof CSV_DETAIL_COLUMNS)[number];
 
@@ -32,12 +38,6 @@ const COLUMN_NAMES: ColumnNames = Object.fromEntries(
   Object.entries(FIELDS_BY_COLUMN).map(([column, field]) => [field, toHeaderKey(column)]),
 );
 
-function unescapeValues(values: RowValues): RowValues {
-  return Object.fromEntries(
-    Object.entries(values).map(([field, text]) => [field, text && unescapeCsvText(text)]),
-  );
-}
-
 export function detectCoachmile(rows: CsvRow[]): ImportSource | null {
   const table = findTable(rows, CSV_COLUMNS.map(toHeaderKey));
   if (!table) return null;
@@ -52,9 +52,14 @@ export function detectCoachmile(rows: CsvRow[]): ImportSource | null {
       {
         ...table,
         columns,
-        // Notes are the only text that the app stores with its surrounding white space.
-        transformValues: (values, cells) =>
-          unescapeValues({ ...values, notes: cells[columns.notes ?? -1] }),
+        transformValues: (values, cells) => {
+          // Notes are the only text that the app stores with its surrounding white space.
+          const unescapedValues: RowValues = { ...values, notes: cells[columns.notes ?? -1] };
+          for (const field of TEXT_FIELDS) {
+            unescapedValues[field] &&= unescapeCsvText(unescapedValues[field]);
+          }
+          return unescapedValues;
+        },
       },
     ],
   };
