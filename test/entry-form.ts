@@ -7,7 +7,11 @@ import {
   type EntryFormContext,
   type EntryFormValues,
 } from '@/lib/entries/entry-form-values';
-import { createBlankEntryFields, type EntryType } from '@/lib/records/log-entry';
+import {
+  createBlankEntryFields,
+  type EntryType,
+  type LogEntryFields,
+} from '@/lib/records/log-entry';
 
 import { TODAY } from './builders';
 
@@ -38,9 +42,11 @@ export function fillNewForm(
 export function submitForm(
   values: EntryFormValues,
   context = FORM_CONTEXT,
-  baseFields = createBlankEntryFields(values.type, values.date, context.currency),
+  storedEntry: LogEntryFields | null = null,
 ) {
-  const result = createEntryFormSchema(context).safeParse(
+  const baseFields =
+    storedEntry ?? createBlankEntryFields(values.type, values.date, context.currency);
+  const result = createEntryFormSchema(context, storedEntry).safeParse(
     parseFormValues(values, baseFields, context),
   );
   const issues = result.error?.issues ?? [];

@@ -21,7 +21,7 @@ export function EditEntryForm({ entry, attachments, defaults }: StoredEntry) {
     entry,
     context,
   );
-  const saveEntry = useSaveEntry(form, schedule.coach, entry.id);
+  const saveEntry = useSaveEntry(form, schedule.coach, entry);
   const deleteEntry = useDeleteEntry(schedule.coach);
   const deletionPrompt = getDeletionPrompt(entry, locale);
 

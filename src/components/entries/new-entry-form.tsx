@@ -51,7 +51,7 @@ export function NewEntryForm({
 
   const form = useEntryForm(createInitialValues(), null, context);
   const type = useWatch({ control: form.control, name: 'type' });
-  const saveEntry = useSaveEntry(form, schedule.coach, undefined);
+  const saveEntry = useSaveEntry(form, schedule.coach, null);
 
   async function saveAndStartNext(output: EntryFormOutput) {
     const fields = await saveEntry(output);

@@ -7,7 +7,7 @@ import type { VolumeUnit } from '@/lib/units';
 
 import type { EntryFieldsProps } from './entry-fields-props';
 
-const UNIT_NAMES: Record<VolumeUnit, string> = { gal: 'gallon', L: 'litre' };
+const UNIT_NAMES: Record<VolumeUnit, string> = { gal: 'gallon', L: 'liter' };
 
 export function VolumePriceRow({ control, context }: EntryFieldsProps) {
   const { value: unit, onChange: setUnit } = useController({

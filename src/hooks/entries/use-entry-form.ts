@@ -37,7 +37,7 @@ export function useEntryForm(
 ): EntryFormHandle {
   const form = useZodForm({
     defaultValues,
-    schema: createEntryFormSchema(context),
+    schema: createEntryFormSchema(context, storedEntry),
     toSchemaInput: (values) => {
       const baseFields =
         storedEntry ?? createBlankEntryFields(values.type, values.date, context.currency);

@@ -53,6 +53,17 @@ describe('a new entry', () => {
     );
   });
 
+  it('reads a fill that is typed in de-DE', () => {
+    const context = { ...FORM_CONTEXT, locale: 'de-DE', currency: 'EUR' };
+    const changes = { fuelVolume: '50,5', fuelUnitPriceMilli: '1,799', odometer: '48.260,5' };
+    expect(submitForm(fillNewForm('fuel', changes, context), context).fields).toMatchObject({
+      fuelVolume: 50.5,
+      fuelUnitPriceMilli: 1_799,
+      costMinor: 9_085,
+      odometer: 48_260.5,
+    });
+  });
+
   it('saves volume × price for a fill whose cost was cleared', () => {
     const values = fillNewForm('fuel', {
       fuelVolume: '40',
@@ -105,6 +116,21 @@ describe('a stored entry', () => {
   it('keeps imported fields that its form does not show', () => {
     const entry = buildFuelEntry({ locationText: 'Tucson, AZ', genHours: 412.6 });
     expect(editEntry(entry)).toEqual(entry);
+  });
+
+  it.each([
+    ['a fill without a volume', buildFuelEntry({ fuelVolume: null })],
+    [
+      'a stay without a name or nights',
+      buildEntry('campground', { placeName: null, nights: null }),
+    ],
+    ['a meal without a name', buildEntry('restaurant', { placeName: null })],
+  ])('saves a note on %s, as an import leaves it', (_, entry) => {
+    expect(editEntry(entry, { notes: 'From Fuelly' })).toEqual({ ...entry, notes: 'From Fuelly' });
+  });
+
+  it('rejects clearing the volume that it has', () => {
+    expect(editEntry(buildFuelEntry(), { fuelVolume: '' })).toBeUndefined();
   });
 
   it('keeps the cost of a free fill at 0', () => {

@@ -13,11 +13,19 @@ export interface EntryFormOutput {
 
 const { shape } = logEntryFieldsSchema;
 
-/** The rules of a stored entry, and the fields that each type's form requires. */
-export function createEntryFormSchema(context: EntryFormContext): z.ZodType<EntryFormOutput> {
+/**
+ * The rules of a stored entry, and the fields that each type's form requires. A field that an import
+ * left empty in `storedEntry` stays optional, so that an edit never forces an invented value.
+ */
+export function createEntryFormSchema(
+  context: EntryFormContext,
+  storedEntry: LogEntryFields | null,
+): z.ZodType<EntryFormOutput> {
   // Unparsable text and surplus decimals both arrive as NaN, so the messages show the format.
   const costExample = formatCostInput(toMinorUnits(125, context.currency), context);
   const priceExample = formatPriceInput(3_799, context);
+
+  const placeField = storedEntry?.placeName === null ? optionalTextField : nameField;
 
   const commonSchema = logEntryFieldsSchema.extend({
     costMinor: z.number(`Enter an amount like ${costExample}`).pipe(shape.costMinor),
@@ -36,7 +44,7 @@ export function createEntryFormSchema(context: EntryFormContext): z.ZodType<Entr
       }),
       commonSchema.extend({
         type: z.literal('fuel'),
-        fuelVolume: shape.fuelVolume.unwrap(),
+        fuelVolume: storedEntry?.fuelVolume === null ? shape.fuelVolume : shape.fuelVolume.unwrap(),
         fuelUnitPriceMilli: z
           .number(`Enter a price like ${priceExample}`)
           .nullable()
@@ -44,10 +52,10 @@ export function createEntryFormSchema(context: EntryFormContext): z.ZodType<Entr
       }),
       commonSchema.extend({
         type: z.literal('campground'),
-        place: nameField,
-        nights: shape.nights.unwrap(),
+        place: placeField,
+        nights: storedEntry?.nights === null ? shape.nights : shape.nights.unwrap(),
       }),
-      commonSchema.extend({ type: z.literal('restaurant'), place: nameField }),
+      commonSchema.extend({ type: z.literal('restaurant'), place: placeField }),
       commonSchema.extend({ type: z.literal('expense') }),
     ])
     .transform(({ place, attachments, ...fields }) => {
