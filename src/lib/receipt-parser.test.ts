@@ -77,6 +77,17 @@ describe('total', () => {
     expect(parseText(text).costMinor).toBeNull();
   });
 
+  it.each([
+    ['below the purchase', 'TOTAL PURCHASE 24.50\nCASH BACK 40.00\nTOTAL 64.50'],
+    ['below the total', 'TOTAL 24.50\nDEBIT 64.50\nCASH BACK 40.00'],
+  ])('leaves out cash back %s', (_, text) => {
+    expect(parseText(text).costMinor).toBe(2_450);
+  });
+
+  it('reads a label in spaced letters', () => {
+    expect(parseText('T O T A L  $ 79.09').costMinor).toBe(7_909);
+  });
+
   it('uses the exponent of the currency', () => {
     expect(parseText('TOTAL ¥5,000', { locale: 'ja-JP', currency: 'JPY' }).costMinor).toBe(5_000);
   });
@@ -99,6 +110,15 @@ describe('date', () => {
 
   it('reads the month first on a receipt with a US address, whatever the locale', () => {
     expect(parseText('Yuma, AZ 85365\n03/04/2026', CANADA).date).toBe('2026-03-04');
+  });
+
+  it('takes the date that has a time over that of a coupon', () => {
+    expect(parseText('04-03-26 5:12 PM\nSave $5 on 04/11/2026').date).toBe('2026-04-03');
+  });
+
+  it('takes the start of a stay over its order date', () => {
+    const text = 'Order Date: Feb 4, 2026\nStart Date: Aug 4, 2026\nEnd Date: Aug 6, 2026';
+    expect(parseText(text).date).toBe('2026-08-04');
   });
 
   it.each([
@@ -124,10 +144,18 @@ describe('fuel', () => {
     expect(parseText(text)).toMatchObject({ fuelVolume: null, fuelUnitPriceMilli: null });
   });
 
+  it('does not take bottles of additive for fuel', () => {
+    expect(parseText('DIESEL KLEEN 1 GAL  2.000  17.99  35.98').fuelVolume).toBeNull();
+  });
+
   it('does not take exhaust fluid for fuel', () => {
     const text = 'PUMP 9 DIESEL EXHAUST FLUID\nGALLONS 5.522\nPRICE/GAL 4.299\nTOTAL 23.74';
     expect(parseText(text).fuelVolume).toBeNull();
   });
+});
+
+it('drops the marks of a logo from the vendor', () => {
+  expect(parseText('Walmart >|<\nTOTAL 87.34').vendor).toBe('Walmart');
 });
 
 it('proposes nothing for a photo that is not a receipt', () => {

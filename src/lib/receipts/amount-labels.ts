@@ -8,6 +8,7 @@ export type AmountKind =
   | 'tip'
   | 'cash'
   | 'change'
+  | 'cashBack'
   | 'adjustment'
   | 'other';
 
@@ -27,9 +28,10 @@ const LABEL_PATTERNS: [AmountKind, RegExp][] = [
   ],
   ['subtotal', /^(SUB ?TO?TA?L|SOUS TOTAL|TOTAL BEFORE TAX(ES)?)\b/],
   ['tip', /\b(TIP|GRATUITY|POURBOIRE)\b/],
+  ['cashBack', /\bCASH ?BACK$/],
   ['change', /\b(CHANGE( DUE)?|MONNAIE)$/],
   ['cash', /^(CASH|COMPTANT)( TEND(ER|ERED)?)?$|\bTENDERED$/],
-  ['cardPayment', /^(VISA|MASTER ?CARD|MC|AMEX|DISCOVER|DEBIT|CREDIT|INTERAC)\b/],
+  ['cardPayment', /^(VISA|MASTER ?CARD|M ?C|AMEX|DISCOVER|DEBIT|CREDIT|INTERAC)\b/],
   [
     'adjustment',
     /\b(TAX(ES)?|[GHPQ]ST|TPS|TVQ|VAT|FEES?|DISCOUNT|SAVINGS?|SAVED|COUPON|DEPOSIT|ROUNDING|TOTAL)\b/,

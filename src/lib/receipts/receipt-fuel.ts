@@ -28,14 +28,15 @@ const FUEL_KIND_PATTERNS: [FuelKind, RegExp][] = [
   ['gas', /\b(UNLEADED|UNLD?|REGULAR|PREMIUM|MIDGRADE|GASOLINE|ORDINAIRE|ESSENCE)\b/],
 ];
 const GALLON_PATTERN = /(?<![A-Z])(GALLONS?|GALS?)\b|\d ?G\b|\/ ?G\b/;
-const LITRE_PATTERN = /(?<![A-Z])(LIT(RE|ER)S?|LTRS?)\b|\d ?L\b|\/ ?L\b|\(L\)/;
+const LITER_PATTERN = /(?<![A-Z])(LIT(RE|ER)S?|LTRS?)\b|\d ?L\b|\/ ?L\b|\(L\)/;
 const NUMBER_PATTERN = /(?<![\d.,])(\d{1,4})[.,](\d{1,3})(?![\d%]|[.,]\d)/g;
 
 function findRole(before: string, after: string): PrintedNumber['role'] {
   if (/^ ?\$? ?\//.test(after) || /([@$]|PRICE|PRIX|PPG|\/ ?[GL][A-Z]*)[ :]*$/.test(before))
     return 'price';
   const hasUnitAfter = /^ ?(G|GALS?|GALLONS|L|LIT(RE|ER)S)\b/.test(after);
-  const hasLabelBefore = /\b(GALLONS|GALS?|LIT(RE|ER)S|VOLUME|QTY)[ :]*$/.test(before);
+  // `1 GAL` is the size of a container, and labels nothing.
+  const hasLabelBefore = /\b(GALLONS|GALS|(?<!\d )GAL|LIT(RE|ER)S|VOLUME|QTY)[ :]*$/.test(before);
   return hasUnitAfter || hasLabelBefore ? 'volume' : null;
 }
 
@@ -64,6 +65,12 @@ function isVolumeAndPrice(volume: PrintedNumber, price: PrintedNumber): boolean 
   return toMilli(price) % 10 === 9 && toMilli(volume) % 10 !== 9;
 }
 
+/** Pumps print thousandths. A shop's unlabelled quantity such as `2.000` counts bottles instead. */
+function hasPumpPrecision(volume: PrintedNumber, price: PrintedNumber): boolean {
+  const isItemCount = volume.role === null && Number.isInteger(volume.value);
+  return price.decimalCount === 3 || (volume.decimalCount === 3 && !isItemCount);
+}
+
 /** Lists the pairs whose product is also printed. Pumps may round where the app rounds half up. */
 function listPurchases(numbers: PrintedNumber[], currency: string, isPropane: boolean) {
   const amountsMinor = numbers
@@ -71,9 +78,8 @@ function listPurchases(numbers: PrintedNumber[], currency: string, isPropane: bo
     .map(({ value }) => toMinorUnits(value, currency));
   return numbers.flatMap((volume) =>
     numbers.flatMap((price) => {
-      // Only propane is sold without thousandths in either figure.
-      const isFuelPrecision = isPropane || volume.decimalCount === 3 || price.decimalCount === 3;
-      if (volume === price || !isFuelPrecision || !isVolumeAndPrice(volume, price)) return [];
+      const isFuel = isPropane || hasPumpPrecision(volume, price);
+      if (volume === price || !isFuel || !isVolumeAndPrice(volume, price)) return [];
       const purchase = { fuelVolume: volume.value, fuelUnitPriceMilli: toMilli(price) };
       const product = calculateFuelCostMinor({ ...purchase, currency });
       const costMinor = amountsMinor.find((amountMinor) => Math.abs(amountMinor - product) <= 1);
@@ -95,7 +101,7 @@ export function findReceiptFuel(lines: string[], currency: string): ReceiptFuel 
     ([kind]) => kind,
   );
   const isInGallons = GALLON_PATTERN.test(text);
-  if (isInGallons === LITRE_PATTERN.test(text)) return null;
+  if (isInGallons === LITER_PATTERN.test(text)) return null;
   if (kinds.length === 0 && (!/\b(PUMP|FUEL)/.test(text) || /\bDEF\b|EXHAUST/.test(text)))
     return null;
 

@@ -7,7 +7,7 @@ export function normalizeReceiptLines(text: string): string[] {
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')
     .toUpperCase()
-    .replace(/T[O0] ?TA[L1I]\b/g, 'TOTAL')
+    .replace(/T ?[O0] ?T ?A ?[L1I]\b/g, 'TOTAL')
     .replace(FIGURE_PATTERN, (figure) => figure.replaceAll('O', '0'))
     .replace(/(?<=\d)(?: \.|\. )(?=\d{2,3}(?![\d:/]))/g, '.')
     .replace(/(?<![A-Z'’])S(?=\d+[.,]\d)/g, '$')

@@ -93,6 +93,15 @@ function addLaterTip(total: LabelledAmount, amounts: LabelledAmount[]): number |
   return amounts.some(({ amountMinor }) => amountMinor === sum) ? sum : null;
 }
 
+/** Cash back is not spending. With it, the cost is the printed amount that the cash back was added to. */
+function removeCashBack(totalMinor: number, amounts: LabelledAmount[]): number | null {
+  const cashBack = amounts.find(({ kind, amountMinor }) => kind === 'cashBack' && amountMinor > 0);
+  if (!cashBack) return totalMinor;
+  const isPrinted = (value: number) => amounts.some(({ amountMinor }) => amountMinor === value);
+  if (isPrinted(totalMinor + cashBack.amountMinor)) return totalMinor;
+  return isPrinted(totalMinor - cashBack.amountMinor) ? totalMinor - cashBack.amountMinor : null;
+}
+
 interface TotalEvidence {
   lines: string[];
   amounts: LabelledAmount[];
@@ -118,5 +127,6 @@ export function findReceiptTotal({ lines, amounts, currency, fuelCostMinor }: To
     total.kind === 'cardPayment' ||
     listAmountsBefore(total, amounts, ['subtotal']).length > 0;
   if (needsCorroboration && !isCorroborated(total, amounts, fuelCostMinor)) return null;
-  return addLaterTip(total, amounts);
+  const totalMinor = addLaterTip(total, amounts);
+  return totalMinor === null ? null : removeCashBack(totalMinor, amounts);
 }

@@ -29,7 +29,7 @@ function isPlausibleName(name: string): boolean {
 export function findReceiptVendor(text: string): string | null {
   const lines = text.split('\n').filter((line) => /[A-Za-z\d]/.test(line));
   for (const line of lines.slice(0, MAX_HEADER_LINE_COUNT)) {
-    const [firstColumn = ''] = line.replace(/^[\s*=~_|-]+|[\s*=~_|!-]+$/g, '').split(/\s{2,}/);
+    const [firstColumn = ''] = line.replace(/^[\s*=~_|-]+|[\s*=~_|!<>®™-]+$/g, '').split(/\s{2,}/);
     const name = firstColumn.replace(GREETING_PATTERN, '').replace(STORE_NUMBER_PATTERN, '');
     if (HEADING_PATTERN.test(name) || SLOGAN_PATTERN.test(name)) continue;
     if (DETAILS_PATTERN.test(name)) return null;
