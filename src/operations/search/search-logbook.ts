@@ -40,9 +40,9 @@ export async function searchLogbook(
     SEARCH_SECTIONS.map(async (section) => {
       const { table, listMatches } = SOURCES[section];
       const limit = FIRST_PAGE_SIZE + PAGE_SIZE * (extraPageCounts[section] ?? 0);
-      const results = await listMatches(db, matchQuery, limit);
-      const matchCount =
-        results.length < limit ? results.length : await countMatches(db, table, matchQuery);
+      // Counting is the cheaper query, and most words occur in few sections.
+      const matchCount = await countMatches(db, table, matchQuery);
+      const results = matchCount === 0 ? [] : await listMatches(db, matchQuery, limit);
       return { section, results, matchCount };
     }),
   );
