@@ -1,12 +1,14 @@
 import { Redirect, useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
 
 import { DocumentsScreen } from '@/components/documents/documents-screen';
 import { useCoaches } from '@/hooks/use-coaches';
 import { useSelectedCoach } from '@/hooks/use-selected-coach';
 
 export default function DocumentsRoute() {
-  const { coachId } = useLocalSearchParams<{ coachId?: string }>();
-  const selectedCoach = useSelectedCoach();
-  const coach = useCoaches().find(({ id }) => id === coachId) ?? selectedCoach;
+  // A tapped notification can select another coach while this screen is open.
+  const [initialCoachId] = useState(useSelectedCoach()?.id);
+  const { coachId = initialCoachId } = useLocalSearchParams<{ coachId?: string }>();
+  const coach = useCoaches().find(({ id }) => id === coachId);
   return coach ? <DocumentsScreen coach={coach} /> : <Redirect href="/" />;
 }

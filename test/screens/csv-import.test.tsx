@@ -1,10 +1,12 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import { listLogEntries } from '@/db/repos/log-entries';
+import { useSelectedCoachStore } from '@/stores/selected-coach';
 import { DRIVVO_CSV, FUELIO_CSV, LUBELOGGER_SERVICE_CSV } from '@test/csv-fixtures';
 import { renderApp } from '@test/render-app';
 import { addCoach, openTestLogbook, type TestContext } from '@test/test-logbook';
-import { pressButton, pressControl } from '@test/user-actions';
+import { flushUpdates, pressButton, pressControl } from '@test/user-actions';
 
 let context: TestContext;
 let coachId: string;
@@ -69,6 +71,29 @@ it('keeps the answers after going back from the preview', async () => {
   await pressButton('Back');
 
   expect(screen.getByRole('radio', { name: 'Kilometers' })).toBeChecked();
+});
+
+it('goes back one step on the system back gesture', async () => {
+  await renderApp({ services: context.services, url: '/log' });
+  await pressButton('Import from another app');
+  await chooseFile(LUBELOGGER_SERVICE_CSV);
+  await pressButton('Preview import');
+
+  act(() => router.back());
+  await flushUpdates();
+
+  expect(screen.getByText('About this file')).toBeOnTheScreen();
+});
+
+it('keeps its coach when another one is selected meanwhile', async () => {
+  const otherCoachId = await addCoach(context, { name: 'Willow' });
+  await openScreen();
+
+  act(() => useSelectedCoachStore.setState({ selectedCoachId: otherCoachId }));
+  await chooseFile(DRIVVO_CSV);
+  await pressButton('Import 5 entries');
+
+  expect(await listEntries()).toHaveLength(5);
 });
 
 it('imports a column that the owner matches', async () => {

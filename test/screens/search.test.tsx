@@ -64,6 +64,18 @@ it('opens the documents of a coach that is not selected', async () => {
   expect(screen.getByText('Willow · 1 file')).toBeOnTheScreen();
 });
 
+it("opens another coach's entry in that entry's currency", async () => {
+  const otherCoachId = await addCoach(context, { name: 'Willow' });
+  const ferry = buildEntry('expense', { title: 'Ferry', currency: 'EUR', costMinor: 9_085 });
+  await addEntry(context, otherCoachId, ferry);
+  await searchFor('ferry');
+
+  await pressButton('Ferry, Jan 10, 2027 · Willow, €90.85');
+
+  expect(screen.getByText('Willow')).toBeOnTheScreen();
+  expect(screen.getByText('€')).toBeOnTheScreen();
+});
+
 it('shows the remaining matches on request', async () => {
   for (let day = 1; day <= 9; day++) {
     await addEntry(

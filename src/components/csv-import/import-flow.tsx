@@ -1,6 +1,7 @@
+import { usePreventRemove } from 'expo-router/react-navigation';
+
 import { ProgressSheet } from '@/components/ui/progress-sheet';
 import { useCsvImport } from '@/hooks/csv-import/use-csv-import';
-import { useAndroidBack } from '@/hooks/use-android-back';
 import type { Coach } from '@/lib/records/coach';
 
 import { ColumnsStep } from './columns-step';
@@ -18,7 +19,8 @@ interface ImportFlowProps {
 export function ImportFlow({ coach, onChangeCoach }: ImportFlowProps) {
   const flow = useCsvImport(coach.id);
   const { step, progress } = flow;
-  useAndroidBack(flow.hasPreviousStep && !progress.isOpen, flow.showPreviousStep);
+  // Android Back and the iOS swipe go back one step, and keep the answers.
+  usePreventRemove(flow.hasPreviousStep, flow.showPreviousStep);
 
   return (
     <>

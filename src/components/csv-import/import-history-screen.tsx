@@ -11,7 +11,8 @@ import { ImportFlow } from './import-flow';
 export function ImportHistoryScreen() {
   const coaches = useCoaches();
   const selectedCoach = useSelectedCoach();
-  const [coachId, setCoachId] = useState<string | null>(null);
+  // A tapped notification can select another coach during the import.
+  const [coachId, setCoachId] = useState(selectedCoach?.id);
   const coach = coaches.find(({ id }) => id === coachId) ?? selectedCoach;
 
   if (coach) return <ImportFlow coach={coach} onChangeCoach={setCoachId} />;
