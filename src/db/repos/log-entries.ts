@@ -129,7 +129,7 @@ export async function findCategorySpelling(
   return row?.category ?? null;
 }
 
-/** Writes entries and their completed items, but not their readings. */
+/** Writes entries and their completed items, but not their readings. `db` must be a transaction. */
 export async function upsertLogEntries(db: SqlExecutor, entries: LogEntryRecord[]): Promise<void> {
   // Items first: each item that follows its entry would erase and rewrite the entry's search terms.
   await db.query('DELETE FROM completed_items WHERE entryId IN (SELECT value FROM json_each(?))', [

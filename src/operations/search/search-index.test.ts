@@ -108,9 +108,9 @@ describe('edits', () => {
   it('indexes an attachment that is inserted before its entry', async () => {
     const draft = await writeAttachmentDraft(context, { ocrText: 'Inverter' });
     await insertAttachments(context.db, [{ ...draft, parentType: 'entry', parentId: 'late' }]);
-    await upsertLogEntries(context.db, [
-      { ...FIELDS, id: 'late', coachId, isFromPreviousOwner: false },
-    ]);
+    await context.db.runTransaction((tx) =>
+      upsertLogEntries(tx, [{ ...FIELDS, id: 'late', coachId, isFromPreviousOwner: false }]),
+    );
     expect(await listResultIds('inverter')).toEqual([draft.id]);
   });
 });
