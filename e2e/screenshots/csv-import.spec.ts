@@ -33,9 +33,9 @@ test('spreadsheet import', async ({ app, page }) => {
   await app.captureScreen('import-history-columns');
 
   await getButton(/^When/).click();
-  await expect(page.getByRole('radio', { name: 'Don’t import' })).toBeVisible();
+  await expect(page.getByRole('radio', { name: "Don't import" })).toBeVisible();
   await app.captureScreen('import-history-column-sheet');
-  await page.getByRole('radio', { name: 'Don’t import' }).click();
+  await page.getByRole('radio', { name: "Don't import" }).click();
   await expect(page.getByText('Match a column to Date to continue.')).toBeVisible();
   await app.captureScreen('import-history-no-date-column');
   await getButton(/^When/).click();

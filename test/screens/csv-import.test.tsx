@@ -42,7 +42,7 @@ it('lists a row that is left out with its line and reason', async () => {
   await openFile(FUELIO_CSV);
 
   expect(await screen.findByText('Line 17')).toBeOnTheScreen();
-  expect(screen.getByText('Income isn’t spending.')).toBeOnTheScreen();
+  expect(screen.getByText("Income isn't spending.")).toBeOnTheScreen();
 });
 
 it('points out a large jump of the odometer', async () => {

@@ -26,7 +26,6 @@ interface AttachmentsFieldProps<Values extends FieldValues, Output> extends Omit
 > {
   /** Opens the camera once, on mount. */
   opensCamera?: boolean;
-  hasCardGuide?: boolean;
 }
 
 /**
@@ -38,7 +37,6 @@ export function AttachmentsField<Values extends FieldValues, Output>({
   name,
   label,
   opensCamera = false,
-  hasCardGuide,
 }: AttachmentsFieldProps<Values, Output>) {
   const { value, onChange } = useController({ control, name }).field;
   const drafts: AttachmentDraft[] = value;
@@ -91,7 +89,7 @@ export function AttachmentsField<Values extends FieldValues, Output>({
         </View>
       </View>
       {isRecognizing && <Note icon="scan-outline" text="Reading the text on this phone…" />}
-      <AttachmentPickerFeedback picker={picker} cameraTitle={label} hasCardGuide={hasCardGuide} />
+      <AttachmentPickerFeedback picker={picker} cameraTitle={label} />
       {viewedId !== null && (
         <AttachmentViewer
           attachments={photos}

@@ -13,7 +13,7 @@ import type { ImportField, ImportTable } from '@/lib/csv-import/types';
 const EXAMPLE_COUNT = 3;
 
 const FIELD_OPTIONS: SheetOption<ImportField | null>[] = [
-  { value: null, label: 'Don’t import' },
+  { value: null, label: "Don't import" },
   ...Object.entries(FIELD_LABELS).map(([field, label]) => ({ value: field as ImportField, label })),
 ];
 

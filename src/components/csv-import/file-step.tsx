@@ -46,7 +46,7 @@ export function FileStep({ flow, coach, onChangeCoach }: FileStepProps) {
       subtitle="Bring your records in from a CSV file"
       footer={
         <>
-          <Note icon="eye" text="You’ll see a preview before anything is added." />
+          <Note icon="eye" text="You'll see a preview before anything is added." />
           <Button label="Choose a CSV file" onPress={() => void flow.chooseFile()} />
         </>
       }

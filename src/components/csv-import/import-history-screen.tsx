@@ -20,7 +20,7 @@ export function ImportHistoryScreen() {
     <Screen title="Import history">
       <EmptyState
         title="Add your coach first"
-        message="Imported entries go into a coach’s log."
+        message="Imported entries go into a coach's log."
         action={{ label: 'Add your coach', onPress: () => router.push('/coaches/new') }}
       />
     </Screen>

@@ -2,13 +2,11 @@ import { ListRow } from '@/components/ui/list-row';
 import { RowGroup } from '@/components/ui/row-group';
 import { ENTRY_TYPE_APPEARANCE } from '@/constants/appearance';
 import { useFormat } from '@/hooks/use-format';
+import { getMeterLabel } from '@/lib/readings/meter-labels';
 import type { Coach } from '@/lib/records/coach';
 import type { CsvImportPlan } from '@/operations/csv-import/plan-csv-import';
 
-const METER_ROWS = {
-  odometer: { title: 'Odometer', icon: 'speedometer' },
-  genHours: { title: 'Generator', icon: 'flash' },
-} as const;
+const METER_ICONS = { odometer: 'speedometer', genHours: 'flash' } as const;
 
 /** The entries of each type, and the current readings that they raise. */
 export function ImportTotals({ coach, plan }: { coach: Coach; plan: CsvImportPlan }) {
@@ -31,7 +29,8 @@ export function ImportTotals({ coach, plan }: { coach: Coach; plan: CsvImportPla
       {plan.readingIncreases.map(({ meter, previousValue, nextValue }) => (
         <ListRow
           key={meter}
-          {...METER_ROWS[meter]}
+          icon={METER_ICONS[meter]}
+          title={getMeterLabel(meter, coach)}
           subtitle={
             previousValue === null
               ? 'First reading'

@@ -30,7 +30,7 @@ export function PreviewHeader({ coach, plan }: { coach: Coach; plan: CsvImportPl
           title={isAllDuplicates ? 'Nothing new to import' : 'No rows can be imported'}
           message={
             isAllDuplicates
-              ? `These entries are already in ${coach.name}’s log.`
+              ? `These entries are already in ${coach.name}'s log.`
               : 'The reason for each row is listed below.'
           }
         />

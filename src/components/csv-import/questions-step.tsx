@@ -23,7 +23,7 @@ export function QuestionsStep({ flow, analysis, choices }: QuestionsStepProps) {
       title="About this file"
       footer={
         <>
-          <Note text="Used only where the file doesn’t say." />
+          <Note text="Used only where the file doesn't say." />
           <Button
             label="Preview import"
             onPress={() => void flow.confirmChoices(analysis, choices)}

@@ -23,7 +23,7 @@ export function UndoneStep({ flow, coach, entryCount }: UndoneStepProps) {
       <EmptyState
         illustration="log"
         title={`${formatCount(entryCount, 'entry', 'entries')} removed`}
-        message={`${coach.name}’s log and readings are back as they were.`}
+        message={`${coach.name}'s log and readings are back as they were.`}
       />
     </StepScreen>
   );

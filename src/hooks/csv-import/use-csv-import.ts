@@ -29,10 +29,10 @@ type ImportStep =
 const FIRST_STEP: ImportStep = { name: 'file' };
 
 const PHASES = {
-  read: { title: 'Reading the file', failureMessage: 'This file can’t be read.' },
-  check: { title: 'Checking the rows', failureMessage: 'The rows couldn’t be checked. Try again.' },
+  read: { title: 'Reading the file', failureMessage: "This file can't be read." },
+  check: { title: 'Checking the rows', failureMessage: "The rows couldn't be checked. Try again." },
   import: { title: 'Importing', failureMessage: 'Nothing was imported. Try again.' },
-  undo: { title: 'Undoing the import', failureMessage: 'The import wasn’t undone. Try again.' },
+  undo: { title: 'Undoing the import', failureMessage: "The import wasn't undone. Try again." },
 };
 type Phase = (typeof PHASES)[keyof typeof PHASES];
 
@@ -82,7 +82,7 @@ export function useCsvImport(coachId: string) {
   async function chooseFile() {
     const file = await pickFile().catch((error: unknown) => {
       setFileName(null);
-      setErrorMessage(getErrorMessage(error, 'Your files couldn’t be opened. Try again.'));
+      setErrorMessage(getErrorMessage(error, "Your files couldn't be opened. Try again."));
       return null;
     });
     if (!file) return;
@@ -123,7 +123,7 @@ export function useCsvImport(coachId: string) {
       }),
     undo: (entryIds: string[]) =>
       runPhase(PHASES.undo, async (task) => {
-        await undoImport(entryIds, task);
+        await undoImport(coachId, entryIds, task);
         return [{ name: 'undone', entryCount: entryIds.length }];
       }),
   };

@@ -156,7 +156,7 @@ export function convertRow(values: RowValues, context: ConversionContext): LogEn
 export function findRowNotice(values: RowValues, entry: LogEntryFields): string | undefined {
   if (values.notice) return values.notice;
   if (entry.type !== 'fuel' && isNonZero(values.fuelVolume)) {
-    return 'A volume on a row that isn’t fuel is left off.';
+    return "A volume on a row that isn't fuel is left off.";
   }
   if (entry.fuelVolume !== null && inferVolumeUnit(values) === 'ukGal') {
     return 'UK gallons are converted to liters.';

@@ -8,10 +8,10 @@ async function convertOneRow(header: string, row: string) {
 describe('rows that are left out', () => {
   it.each([
     [',Tolls,5,', 'It has no date.'],
-    ['2026-02-30,Tolls,5,', 'Date “2026-02-30” can’t be read as a day, month and year.'],
-    ['2026-03-04,Tolls,12abc,', 'Cost “12abc” isn’t a number.'],
-    ['2026-03-04,Tolls,1.2.3,', 'Cost “1.2.3” isn’t a number.'],
-    ['2026-03-04,Tolls,2k,', 'Cost “2k” isn’t a number.'],
+    ['2026-02-30,Tolls,5,', "Date “2026-02-30” can't be read as a day, month and year."],
+    ['2026-03-04,Tolls,12abc,', "Cost “12abc” isn't a number."],
+    ['2026-03-04,Tolls,1.2.3,', "Cost “1.2.3” isn't a number."],
+    ['2026-03-04,Tolls,2k,', "Cost “2k” isn't a number."],
     ['2026-03-04,Tolls,-5,', 'Cost “-5” is below zero.'],
     ['2026-03-04,Tolls,($5.00),', 'Cost “($5.00)” is below zero.'],
     ['2026-03-04,Dining,5,6', 'Rating “6”: Enter a whole number from 1 to 5.'],
@@ -103,7 +103,7 @@ describe('amounts', () => {
     expect(await convertOneRow(header, row)).toMatchObject({ costMinor: 1_250, currency });
   });
 
-  it('reads $ as the owner’s own dollar', async () => {
+  it("reads $ as the owner's own dollar", async () => {
     const { entries } = await previewFile('Date,Cost\n2026-03-04,$5', {
       target: { currency: 'CAD' },
     });
@@ -122,7 +122,7 @@ describe('amounts', () => {
 });
 
 describe('units', () => {
-  it('converts the odometer to the coach’s unit', async () => {
+  it("converts the odometer to the coach's unit", async () => {
     const target = { distanceUnit: 'km' } as const;
 
     const { entries } = await previewFile('Date,Odometer (mi)\n2026-03-04,50000', { target });

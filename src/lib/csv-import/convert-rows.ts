@@ -24,7 +24,7 @@ export interface ConvertedRows {
 
 function findSkipReason({ skipReason, vehicle }: RowValues, choices: ImportChoices) {
   if (skipReason || choices.vehicle === null) return skipReason;
-  if (!vehicle) return 'It doesn’t name a vehicle.';
+  if (!vehicle) return "It doesn't name a vehicle.";
   const isChosenVehicle = toVehicleKey(vehicle) === toVehicleKey(choices.vehicle);
   return isChosenVehicle ? undefined : `It belongs to another vehicle, ${vehicle}.`;
 }

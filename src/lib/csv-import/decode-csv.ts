@@ -25,7 +25,7 @@ const OTHER_FILE_TYPES = [
 function createEncodingError(cause?: unknown): UserFacingError {
   return new UserFacingError(
     'CSV is not UTF-8 text',
-    `This file’s text can’t be read. ${SAVE_AS_ADVICE}`,
+    `This file's text can't be read. ${SAVE_AS_ADVICE}`,
     { cause },
   );
 }

@@ -45,7 +45,7 @@ function detectDelimiter(text: string): string {
 function createOpenQuoteError(lineNumber: number): UserFacingError {
   return new UserFacingError(
     `CSV has an unterminated quoted field at lineNumber=${lineNumber}`,
-    `Line ${lineNumber} has a quotation mark (") that isn’t closed, so the rows after it can’t be told apart. Fix that line and try again.`,
+    `Line ${lineNumber} has a quotation mark (") that isn't closed, so the rows after it can't be told apart. Fix that line and try again.`,
   );
 }
 

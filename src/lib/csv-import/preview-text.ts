@@ -34,7 +34,7 @@ export function listPlanNotes(
     ...summary.notices.map(
       ({ message, lineNumbers }) => `${formatLineNumbers(lineNumbers, locale)}: ${message}`,
     ),
-    ignoredColumns.length > 0 && `Columns that aren’t imported: ${ignoredColumns.join(', ')}.`,
+    ignoredColumns.length > 0 && `Columns that aren't imported: ${ignoredColumns.join(', ')}.`,
   ].filter((note) => note !== false);
 }
 

@@ -39,7 +39,7 @@ it('asks for the fuel kind once untyped rows are said to be fuel', async () => {
   expect(inputs).toEqual(['entryType', 'fuelKind']);
 });
 
-it('prefills the vehicle that has the coach’s name', async () => {
+it("prefills the vehicle that has the coach's name", async () => {
   const analysis = await analyzeText(
     'Date,Vehicle\n2026-03-04,Jeep\n2026-03-05,Jeep\n2026-03-06,juniper',
   );

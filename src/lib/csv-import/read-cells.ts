@@ -52,7 +52,7 @@ export function readDate(
   if (date) return date;
   const problem = hasAnyDate(candidates)
     ? 'has its day and month the other way round from other rows'
-    : 'can’t be read as a day, month and year';
+    : "can't be read as a day, month and year";
   throw new InvalidRowError(`${quoteCell(values, 'date')} ${problem}.`);
 }
 
@@ -69,7 +69,7 @@ export function readNumber(
   const separator = notation.decimalSeparators[field] ?? choices.decimalSeparator;
   const hasValidMark = cell && (cell.mark === '' || MARK_VALIDATORS[field](cell.mark));
   const value = hasValidMark ? parseNumberCell(cell, separator) : null;
-  if (value === null) throw new InvalidRowError(`${quoteCell(values, field)} isn’t a number.`);
+  if (value === null) throw new InvalidRowError(`${quoteCell(values, field)} isn't a number.`);
   if (value < 0) throw new InvalidRowError(`${quoteCell(values, field)} is below zero.`);
   return value;
 }
@@ -78,7 +78,7 @@ export function readNumber(
 export function readFlag(values: RowValues, field: FlagField): boolean | null {
   if (!values[field]) return null;
   const flag = findFlag(values[field]);
-  if (flag === undefined) throw new InvalidRowError(`${quoteCell(values, field)} isn’t yes or no.`);
+  if (flag === undefined) throw new InvalidRowError(`${quoteCell(values, field)} isn't yes or no.`);
   return flag;
 }
 

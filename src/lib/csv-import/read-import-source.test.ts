@@ -18,7 +18,7 @@ it.each([
   ['a PDF', '%PDF-1.7', 'This is a PDF'],
   ['Windows-1252', Buffer.from('Date,Notes\n2026-03-04,Café', 'latin1'), '“CSV UTF-8”'],
   ['UTF-16', Buffer.from('Date,Cost\n2026-03-04,1', 'utf16le'), '“CSV UTF-8”'],
-  ['prose', 'Dear diary\nWe drove to Tucson\n', 'isn’t a table'],
+  ['prose', 'Dear diary\nWe drove to Tucson\n', "isn't a table"],
   [
     'an open quote',
     'Date,Notes\n2026-03-04,"Open\n2026-03-05,Next\n',

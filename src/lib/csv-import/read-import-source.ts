@@ -33,7 +33,7 @@ export async function readImportSource(bytes: Uint8Array, task: LongTask): Promi
   if (source.tables.every(({ header }) => header.length < 2)) {
     throw new UserFacingError(
       'CSV header has columnCount=1',
-      'This file isn’t a table. It needs a date column and at least one more, separated by commas, semicolons or tabs.',
+      "This file isn't a table. It needs a date column and at least one more, separated by commas, semicolons or tabs.",
     );
   }
 

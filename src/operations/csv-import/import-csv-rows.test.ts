@@ -96,7 +96,7 @@ describe('duplicates', () => {
   });
 
   it.each([true, false])(
-    'adds nothing from the log’s own export (hasDetails=%s)',
+    "adds nothing from the log's own export (hasDetails=%s)",
     async (hasDetails) => {
       await addEntry(context, coachId, buildFuelEntry({ odometer: 10_400, notes: 'One\r\nTwo' }));
       await addEntry(context, coachId, buildCompletion(await addServiceItem(context, coachId)));
@@ -159,7 +159,7 @@ describe('service items', () => {
   });
 });
 
-it('uses the log’s spelling of a category', async () => {
+it("uses the log's spelling of a category", async () => {
   await addEntry(context, coachId, buildEntry('expense', { category: 'TOLLS' }));
 
   await importText(buildTolls(1));
@@ -199,13 +199,13 @@ describe('undo', () => {
     const earlierIds = await importText(buildTolls(1));
     const entryIds = await importText(buildTolls(3));
 
-    await undoCsvImport(context, entryIds, createLongTask());
+    await undoCsvImport(context, coachId, entryIds, createLongTask());
 
     expect((await listEntries()).map(({ id }) => id)).toEqual(earlierIds);
   });
 
   it('restores the reading', async () => {
-    await undoCsvImport(context, await importText(FILL_CSV), createLongTask());
+    await undoCsvImport(context, coachId, await importText(FILL_CSV), createLongTask());
 
     expect(await loadReading(context, coachId)).toBe(10_000);
   });

@@ -14,8 +14,9 @@ import { toCategoryKey, type LogEntryRecord } from '@/lib/records/log-entry';
 
 import { runDeletion } from '../attachments/attachment-transactions';
 import type { OperationContext } from '../context';
-import { separateDuplicates, type CsvImportInput } from './separate-duplicates';
 import { insertLogEntries } from '../entries/insert-log-entries';
+import { runReadingWrite } from '../readings/run-reading-write';
+import { separateDuplicates, type CsvImportInput } from './separate-duplicates';
 
 /** Entries of one date are listed in the order of insertion, so a newest-first file is reversed. */
 function orderOldestFirst(rows: ImportedRow[]): ImportedRow[] {
@@ -64,15 +65,18 @@ export function importCsvRows(
 /** Deletes the entries that `importCsvRows` added, in one transaction. */
 export function undoCsvImport(
   context: OperationContext,
+  coachId: string,
   entryIds: string[],
   task: LongTask,
 ): Promise<void> {
   return runDeletion(context, async (tx) => {
     const attachments: Attachment[] = [];
-    await processInBatches(task, entryIds, ROW_BATCH_SIZE, async (batch) => {
-      attachments.push(...(await listAttachmentsOfEntries(tx, batch)));
-      await deleteLogEntryRows(tx, batch);
-    });
+    await runReadingWrite(tx, coachId, () =>
+      processInBatches(task, entryIds, ROW_BATCH_SIZE, async (batch) => {
+        attachments.push(...(await listAttachmentsOfEntries(tx, batch)));
+        await deleteLogEntryRows(tx, batch);
+      }),
+    );
     return attachments;
   });
 }

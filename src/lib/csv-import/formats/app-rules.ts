@@ -18,6 +18,6 @@ export function toFuelExpense(values: RowValues): RowValues {
     category: 'Fuel',
     fuelVolume: undefined,
     fuelUnitPrice: undefined,
-    notice: 'Fuel that isn’t sold by volume is imported as an expense.',
+    notice: "Fuel that isn't sold by volume is imported as an expense.",
   };
 }

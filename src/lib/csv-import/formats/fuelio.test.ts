@@ -26,8 +26,8 @@ it('reads the log and the costs without a question', async () => {
 
 it('lists templates and income as left out', async () => {
   expect((await previewFile(FUELIO_CSV)).skippedRows).toEqual([
-    { lineNumber: 16, reason: 'A template isn’t spending.' },
-    { lineNumber: 17, reason: 'Income isn’t spending.' },
+    { lineNumber: 16, reason: "A template isn't spending." },
+    { lineNumber: 17, reason: "Income isn't spending." },
   ]);
 });
 
@@ -75,6 +75,6 @@ it('imports fuel sold by weight as an expense and says so', async () => {
 
   expect(entries[1]).toMatchObject({ type: 'expense', costMinor: 1_500, fuelVolume: null });
   expect(notices).toEqual([
-    { message: 'Fuel that isn’t sold by volume is imported as an expense.', lineNumbers: [7] },
+    { message: "Fuel that isn't sold by volume is imported as an expense.", lineNumbers: [7] },
   ]);
 });

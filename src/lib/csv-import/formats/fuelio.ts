@@ -119,8 +119,8 @@ function describeCosts(
     defaults: { distanceUnit },
     derivedColumnPattern: DERIVED_COLUMN_PATTERN,
     transformValues: (values, cells) => {
-      if (findFlag(readIsTemplate(cells))) return { skipReason: 'A template isn’t spending.' };
-      if (findFlag(readIsIncome(cells))) return { skipReason: 'Income isn’t spending.' };
+      if (findFlag(readIsTemplate(cells))) return { skipReason: "A template isn't spending." };
+      if (findFlag(readIsIncome(cells))) return { skipReason: "Income isn't spending." };
       const categoryId = readCategoryId(cells);
       const category = categoryNames.get(categoryId) || undefined;
       const type = MAINTENANCE_CATEGORY_IDS.includes(categoryId)

@@ -69,7 +69,7 @@ describe('services', () => {
 
   it('leaves the purchase price out and says so', async () => {
     expect((await previewFile(FUELLY_SERVICE_CSV)).skippedRows).toEqual([
-      { lineNumber: 4, reason: 'The vehicle’s purchase price isn’t a running cost.' },
+      { lineNumber: 4, reason: "The vehicle's purchase price isn't a running cost." },
     ]);
   });
 });

@@ -46,7 +46,7 @@ export function detectFuellyFuel(rows: CsvRow[]): ImportSource | null {
 function applyServiceType(values: RowValues, subtypes: string): RowValues {
   const serviceType = values.type?.toLowerCase();
   if (serviceType === 'bought') {
-    return { ...values, skipReason: 'The vehicle’s purchase price isn’t a running cost.' };
+    return { ...values, skipReason: "The vehicle's purchase price isn't a running cost." };
   }
   if (serviceType === 'expense') return { ...values, title: subtypes || undefined };
   const serviceItems = subtypes.replaceAll(',', '; ') || undefined;
