@@ -2,7 +2,7 @@ import { Overlay } from '@/components/overlay/overlay';
 import { ProgressSheet } from '@/components/ui/progress-sheet';
 import type { AttachmentPicker } from '@/hooks/attachments/use-attachment-picker';
 
-import { CameraPanel } from './camera-panel';
+import { CameraPanel } from './fullscreen/camera-panel';
 import { PickerProblemBanner } from './picker-problem-banner';
 
 interface AttachmentPickerFeedbackProps {

@@ -7,11 +7,11 @@ import { useAttachmentActions } from '@/hooks/attachments/use-attachment-actions
 import { formatByteSize } from '@/lib/byte-size';
 import type { AttachmentDraft } from '@/lib/records/attachment';
 
-import { MediaButton } from './media-button';
-import { MediaFrame } from './media-frame';
-import { PagingButtons } from './paging-buttons';
+import { MediaButton } from './fullscreen/media-button';
+import { MediaFrame } from './fullscreen/media-frame';
+import { PagingButtons } from './fullscreen/paging-buttons';
+import { ZoomableImage } from './fullscreen/zoomable-image';
 import { RenameForm, type RenameHandler } from './rename-form';
-import { ZoomableImage } from './zoomable-image';
 
 interface AttachmentViewerProps {
   /** Photos only. */

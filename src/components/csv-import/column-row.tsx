@@ -4,10 +4,10 @@ import { Icon } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';
 import { OptionSheet, type SheetOption } from '@/components/ui/option-sheet';
 import { Text } from '@/components/ui/text';
-import { findMappedField } from '@/lib/csv-import/column-mapping';
-import { sampleColumn } from '@/lib/csv-import/headers';
+import { getColumnName } from '@/lib/csv-import/analyze/map-rows';
 import { FIELD_LABELS } from '@/lib/csv-import/labels';
-import { getColumnName } from '@/lib/csv-import/map-rows';
+import { findMappedField } from '@/lib/csv-import/read/column-mapping';
+import { sampleColumn } from '@/lib/csv-import/read/headers';
 import type { ImportField, ImportTable } from '@/lib/csv-import/types';
 
 const EXAMPLE_COUNT = 3;

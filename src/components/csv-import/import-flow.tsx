@@ -4,12 +4,12 @@ import { ProgressSheet } from '@/components/ui/progress-sheet';
 import { useCsvImport } from '@/hooks/csv-import/use-csv-import';
 import type { Coach } from '@/lib/records/coach';
 
-import { ColumnsStep } from './columns-step';
-import { FileStep } from './file-step';
-import { PreviewStep } from './preview-step';
-import { QuestionsStep } from './questions-step';
-import { ResultStep } from './result-step';
-import { UndoneStep } from './undone-step';
+import { ColumnsStep } from './steps/columns-step';
+import { FileStep } from './steps/file-step';
+import { PreviewStep } from './steps/preview-step';
+import { QuestionsStep } from './steps/questions-step';
+import { ResultStep } from './steps/result-step';
+import { UndoneStep } from './steps/undone-step';
 
 interface ImportFlowProps {
   coach: Coach;

@@ -4,7 +4,7 @@ import { HeroCard } from '@/components/art/hero-card';
 import { Text } from '@/components/ui/text';
 import { spacing } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';
-import type { ImportSummary } from '@/lib/csv-import/summarize-rows';
+import type { ImportSummary } from '@/lib/csv-import/convert/summarize-rows';
 import { formatDateRange } from '@/lib/date-range';
 
 export function ImportHero({ caption, summary }: { caption: string; summary: ImportSummary }) {

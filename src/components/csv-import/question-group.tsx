@@ -5,7 +5,7 @@ import { RowGroup } from '@/components/ui/row-group';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { Text } from '@/components/ui/text';
 import { spacing } from '@/constants/theme';
-import type { ImportQuestion } from '@/lib/csv-import/questions';
+import type { ImportQuestion } from '@/lib/csv-import/analyze/questions';
 
 const MAX_SEGMENT_COUNT = 3;
 

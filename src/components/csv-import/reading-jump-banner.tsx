@@ -1,6 +1,6 @@
 import { Banner } from '@/components/ui/banner';
 import { useFormat } from '@/hooks/use-format';
-import type { ReadingIncrease } from '@/lib/csv-import/reading-increases';
+import type { ReadingIncrease } from '@/lib/csv-import/convert/reading-increases';
 import type { DistanceUnit } from '@/lib/units';
 
 interface ReadingJumpBannerProps {

@@ -1,6 +1,6 @@
 import { ListRow } from '@/components/ui/list-row';
 import { Text } from '@/components/ui/text';
-import type { SkippedRow } from '@/lib/csv-import/convert-rows';
+import type { SkippedRow } from '@/lib/csv-import/convert/convert-rows';
 
 export function SkippedRowItem({ row, reason }: SkippedRow) {
   return (

@@ -7,8 +7,8 @@ import type { EntryFormHandle } from '@/hooks/entries/use-entry-form';
 import type { EntryType } from '@/lib/records/log-entry';
 
 import type { EntryFieldsProps } from './entry-fields-props';
-import { EntryTypeField } from './entry-type-field';
 import { ExpenseFields } from './expense-fields';
+import { EntryTypeField } from './fields/entry-type-field';
 import { FuelFields } from './fuel-fields';
 import { MaintenanceFields } from './maintenance-fields';
 import { ReceiptProposal } from './receipt-proposal';

@@ -1,12 +1,12 @@
 import { TextField } from '@/components/forms/text-field';
 import { Card } from '@/components/ui/card';
 
-import { CostField } from './cost-field';
-import { DateCategoryRow } from './date-category-row';
 import type { EntryFieldsProps } from './entry-fields-props';
-import { PlaceField } from './place-field';
-import { ReadingField } from './reading-field';
-import { ReadingNoteLine } from './reading-note-line';
+import { CostField } from './fields/cost-field';
+import { DateCategoryRow } from './fields/date-category-row';
+import { PlaceField } from './fields/place-field';
+import { ReadingField } from './fields/reading-field';
+import { ReadingNoteLine } from './fields/reading-note-line';
 
 export function ExpenseFields(props: EntryFieldsProps) {
   return (

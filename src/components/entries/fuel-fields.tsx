@@ -4,14 +4,14 @@ import { Card } from '@/components/ui/card';
 import { FUEL_KIND_LABELS } from '@/constants/entry-labels';
 import { FUEL_KINDS } from '@/lib/records/log-entry';
 
-import { CostField } from './cost-field';
-import { DateCategoryRow } from './date-category-row';
 import type { EntryFieldsProps } from './entry-fields-props';
-import { FillSwitches } from './fill-switches';
-import { PlaceField } from './place-field';
-import { ReadingField } from './reading-field';
-import { ReadingNoteLine } from './reading-note-line';
-import { VolumePriceRow } from './volume-price-row';
+import { CostField } from './fields/cost-field';
+import { DateCategoryRow } from './fields/date-category-row';
+import { FillSwitches } from './fields/fill-switches';
+import { PlaceField } from './fields/place-field';
+import { ReadingField } from './fields/reading-field';
+import { ReadingNoteLine } from './fields/reading-note-line';
+import { VolumePriceRow } from './fields/volume-price-row';
 
 const FUEL_KIND_OPTIONS = FUEL_KINDS.map((value) => ({ value, label: FUEL_KIND_LABELS[value] }));
 

@@ -2,13 +2,13 @@ import { FieldRow } from '@/components/forms/field-row';
 import { TextField } from '@/components/forms/text-field';
 import { Card } from '@/components/ui/card';
 
-import { CompletedItemsField } from './completed-items-field';
-import { CostField } from './cost-field';
-import { DateCategoryRow } from './date-category-row';
 import type { EntryFieldsProps } from './entry-fields-props';
-import { PlaceField } from './place-field';
-import { ReadingField } from './reading-field';
-import { ReadingNoteLine } from './reading-note-line';
+import { CompletedItemsField } from './fields/completed-items-field';
+import { CostField } from './fields/cost-field';
+import { DateCategoryRow } from './fields/date-category-row';
+import { PlaceField } from './fields/place-field';
+import { ReadingField } from './fields/reading-field';
+import { ReadingNoteLine } from './fields/reading-note-line';
 
 export function MaintenanceFields(props: EntryFieldsProps) {
   const { hasGenerator } = props.schedule.coach;

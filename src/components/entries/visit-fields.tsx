@@ -4,12 +4,12 @@ import { StepperField } from '@/components/forms/stepper-field';
 import { TextField } from '@/components/forms/text-field';
 import { Card } from '@/components/ui/card';
 
-import { CostField } from './cost-field';
-import { DateCategoryRow } from './date-category-row';
 import type { EntryFieldsProps } from './entry-fields-props';
-import { PlaceField } from './place-field';
-import { ReadingField } from './reading-field';
-import { ReadingNoteLine } from './reading-note-line';
+import { CostField } from './fields/cost-field';
+import { DateCategoryRow } from './fields/date-category-row';
+import { PlaceField } from './fields/place-field';
+import { ReadingField } from './fields/reading-field';
+import { ReadingNoteLine } from './fields/reading-note-line';
 
 /** The fields of a campground stay or a restaurant visit. */
 export function VisitFields(props: EntryFieldsProps) {

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { useServices } from '@/context/services';
-import type { ImportAnalysis } from '@/lib/csv-import/analyze-source';
+import type { ImportAnalysis } from '@/lib/csv-import/analyze/analyze-source';
 import { describeSpreadsheet } from '@/lib/csv-import/formats/spreadsheet';
 import type { ImportChoices, ImportSource, ImportTable } from '@/lib/csv-import/types';
 import { createSubtask, type LongTask } from '@/lib/long-task';

@@ -1,6 +1,6 @@
 import { formatCount } from '../number-format';
-import type { ImportedRow, SkippedRow } from './convert-rows';
-import type { ImportSummary } from './summarize-rows';
+import type { ImportedRow, SkippedRow } from './convert/convert-rows';
+import type { ImportSummary } from './convert/summarize-rows';
 
 const SAMPLE_ROW_COUNT = 3;
 const LISTED_LINE_COUNT = 5;

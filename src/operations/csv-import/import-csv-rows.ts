@@ -5,18 +5,18 @@ import {
   listAttachmentsOfEntries,
 } from '@/db/repos/csv-import';
 import { listServiceItemsWithCompletions } from '@/db/repos/service-items';
-import type { ImportedRow } from '@/lib/csv-import/convert-rows';
+import type { ImportedRow } from '@/lib/csv-import/convert/convert-rows';
+import { createServiceItemLinker } from '@/lib/csv-import/convert/link-service-items';
 import { ROW_BATCH_SIZE } from '@/lib/csv-import/limits';
-import { createServiceItemLinker } from '@/lib/csv-import/link-service-items';
 import { createSubtask, processInBatches, type LongTask } from '@/lib/long-task';
 import type { Attachment } from '@/lib/records/attachment';
 import { toCategoryKey, type LogEntryRecord } from '@/lib/records/log-entry';
 
 import { runDeletion } from '../attachments/attachment-transactions';
 import type { OperationContext } from '../context';
+import { separateDuplicates, type CsvImportInput } from './separate-duplicates';
 import { insertLogEntries } from '../entries/insert-log-entries';
 import { runReadingWrite } from '../readings/run-reading-write';
-import { separateDuplicates, type CsvImportInput } from './separate-duplicates';
 
 /** Entries of one date are listed in the order of insertion, so a newest-first file is reversed. */
 function orderOldestFirst(rows: ImportedRow[]): ImportedRow[] {

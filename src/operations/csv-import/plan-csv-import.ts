@@ -3,10 +3,17 @@ import { getCoach } from '@/db/repos/coaches';
 import { findEngineFuelKind } from '@/db/repos/csv-import';
 import { findCurrentReading, listMeterEvents } from '@/db/repos/readings';
 import { getSettings } from '@/db/repos/settings';
-import { analyzeSource, type ImportAnalysis } from '@/lib/csv-import/analyze-source';
-import { convertRows, type ImportedRow, type SkippedRow } from '@/lib/csv-import/convert-rows';
-import { findReadingIncrease, type ReadingIncrease } from '@/lib/csv-import/reading-increases';
-import { summarizeRows, type ImportSummary } from '@/lib/csv-import/summarize-rows';
+import { analyzeSource, type ImportAnalysis } from '@/lib/csv-import/analyze/analyze-source';
+import {
+  convertRows,
+  type ImportedRow,
+  type SkippedRow,
+} from '@/lib/csv-import/convert/convert-rows';
+import {
+  findReadingIncrease,
+  type ReadingIncrease,
+} from '@/lib/csv-import/convert/reading-increases';
+import { summarizeRows, type ImportSummary } from '@/lib/csv-import/convert/summarize-rows';
 import type { ImportChoices, ImportSource } from '@/lib/csv-import/types';
 import { createSubtask, type LongTask } from '@/lib/long-task';
 import type { Coach } from '@/lib/records/coach';

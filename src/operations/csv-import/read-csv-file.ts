@@ -1,5 +1,5 @@
 import { assertCsvSize } from '@/lib/csv-import/limits';
-import { readImportSource } from '@/lib/csv-import/read-import-source';
+import { readImportSource } from '@/lib/csv-import/read/read-import-source';
 import type { ImportSource } from '@/lib/csv-import/types';
 import type { LongTask } from '@/lib/long-task';
 import type { PickedFile } from '@/services/types';

@@ -1,7 +1,7 @@
 import type { SqlExecutor } from '@/db/database';
 import { listEntriesOnDates } from '@/db/repos/csv-import';
-import type { ImportedRow } from '@/lib/csv-import/convert-rows';
-import { toEntryKey } from '@/lib/csv-import/entry-key';
+import type { ImportedRow } from '@/lib/csv-import/convert/convert-rows';
+import { toEntryKey } from '@/lib/csv-import/convert/entry-key';
 import { ROW_BATCH_SIZE } from '@/lib/csv-import/limits';
 import type { ImportFormat } from '@/lib/csv-import/types';
 import { createSubtask, processInBatches, type LongTask } from '@/lib/long-task';

@@ -1,5 +1,11 @@
 import { CSV_COLUMNS, CSV_DETAIL_COLUMNS, unescapeCsvText } from '../../reports/csv-format';
-import { findColumnIndex, findColumns, findTable, toHeaderKey, type ColumnNames } from '../headers';
+import {
+  findColumnIndex,
+  findColumns,
+  findTable,
+  toHeaderKey,
+  type ColumnNames,
+} from '../read/headers';
 import {
   TEXT_FIELDS,
   type CsvRow,

@@ -1,6 +1,6 @@
 /** Drivvo translates its headers, so the leading columns are found by index. */
 import { findFuelKind, toWords } from '../cells/words';
-import { findColumns, readHeaderUnits, toHeaderKey, type CsvTable } from '../headers';
+import { findColumns, readHeaderUnits, toHeaderKey, type CsvTable } from '../read/headers';
 import type { ColumnMapping, CsvRow, ImportSource, ImportTable, RowValues } from '../types';
 import { isZero, omitZeroOdometer, toFuelExpense } from './app-rules';
 import { describeSkippedTable, splitSections } from './sections';

@@ -6,7 +6,7 @@ import {
   findTable,
   readHeaderUnits,
   type CsvTable,
-} from '../headers';
+} from '../read/headers';
 import type { CsvRow, ImportSource, ImportTable, RowValues } from '../types';
 import { isZero, omitZeroOdometer, toFuelExpense } from './app-rules';
 import { splitSections } from './sections';

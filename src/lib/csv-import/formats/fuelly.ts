@@ -4,7 +4,7 @@ import {
   findTable,
   createCellReader,
   readHeaderUnits,
-} from '../headers';
+} from '../read/headers';
 import type { CsvRow, ImportSource, RowValues } from '../types';
 import { omitZeroOdometer } from './app-rules';
 

@@ -1,5 +1,5 @@
-import { guessColumns } from '../guess-columns';
-import { findColumns, findTable } from '../headers';
+import { guessColumns } from '../read/guess-columns';
+import { findColumns, findTable } from '../read/headers';
 import type { CsvRow, ImportSource } from '../types';
 import { omitZeroOdometer } from './app-rules';
 

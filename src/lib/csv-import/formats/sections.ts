@@ -1,4 +1,4 @@
-import { toHeaderKey, type CsvTable } from '../headers';
+import { toHeaderKey, type CsvTable } from '../read/headers';
 import type { CsvRow, ImportTable } from '../types';
 
 export interface CsvSection extends CsvTable {

@@ -1,7 +1,7 @@
 /** Finds the table among the titles and other tables of an owner's spreadsheet. */
 import { isDateCell } from '../cells/dates';
-import { countKnownHeaders } from '../guess-columns';
-import { HEADER_SEARCH_ROW_COUNT, toHeaderKey, type CsvTable } from '../headers';
+import { countKnownHeaders } from '../read/guess-columns';
+import { HEADER_SEARCH_ROW_COUNT, toHeaderKey, type CsvTable } from '../read/headers';
 import type { CsvRow } from '../types';
 
 const MIN_KNOWN_HEADER_COUNT = 2;

@@ -1,8 +1,8 @@
+import { TOTALS_ROW_REASON } from '../analyze/map-rows';
 import { isDateCell } from '../cells/dates';
 import { parseNumberCell, splitNumberCell, type NumberCell } from '../cells/numbers';
-import { guessColumns } from '../guess-columns';
-import { readHeaderUnits, sampleColumn, toHeaderKey, type CsvTable } from '../headers';
-import { TOTALS_ROW_REASON } from '../map-rows';
+import { guessColumns } from '../read/guess-columns';
+import { readHeaderUnits, sampleColumn, toHeaderKey, type CsvTable } from '../read/headers';
 import type { ColumnMapping, CsvRow, ImportSource, RowValues } from '../types';
 import { findSpreadsheetTable } from './spreadsheet-table';
 

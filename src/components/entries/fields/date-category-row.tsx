@@ -1,0 +1,20 @@
+import { DateField } from '@/components/forms/date-field';
+import { FieldRow } from '@/components/forms/field-row';
+
+import { CategoryField } from './category-field';
+import type { EntryFieldsProps } from '../entry-fields-props';
+
+export function DateCategoryRow(props: EntryFieldsProps) {
+  const { control, context, type } = props;
+  return (
+    <FieldRow>
+      <DateField
+        control={control}
+        name="date"
+        label={type === 'campground' ? 'Arrival date' : 'Date'}
+        maximumDate={type === 'maintenance' ? context.today : undefined}
+      />
+      <CategoryField {...props} />
+    </FieldRow>
+  );
+}
