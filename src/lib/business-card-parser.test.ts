@@ -50,6 +50,8 @@ describe('phone', () => {
     '520-555-0101 (fax)',
     'Office fax 520-555-0101',
     'Fax\n520-555-0101',
+    'Fax Number:\n520-555-0101',
+    'Office fax\n520-555-0101',
     'Toll-free fax: 800-555-0101',
   ])('never returns the fax in %j', (text) => {
     expect(parseBusinessCard(text).phone).toBeNull();
@@ -63,6 +65,23 @@ describe('phone', () => {
   ])('finds none in %j', (text) => {
     expect(parseBusinessCard(text).phone).toBeNull();
   });
+});
+
+describe('name', () => {
+  it.each([
+    ['Thaddeus Okonkwo\n(415) 555-0119', 'Thaddeus Okonkwo'],
+    ['Okoro Cabinetry\nChidi Okoro\nchidi@okoro.example', 'Chidi Okoro'],
+    ['Dennis & Carol Ann\nVandenberg\nCamp Hosts', 'Dennis & Carol Ann Vandenberg'],
+  ])('finds the person in %j', (text, expectedName) => {
+    expect(parseBusinessCard(text).name).toBe(expectedName);
+  });
+
+  it.each(['Rose Valley\n360-555-0106', 'Virginia Beach KOA\n757-555-0125'])(
+    'does not take the place in %j for a person',
+    (text) => {
+      expect(parseBusinessCard(text).name).toBeNull();
+    },
+  );
 });
 
 it('derives no website from an email address', () => {

@@ -1,5 +1,5 @@
 import { hasWordIn, isJobTitle, matchesDomain, splitWords } from './card-text';
-import { BUSINESS_WORDS, LEGAL_FORM_WORDS, NON_NAME_WORDS } from './card-vocabulary';
+import { BUSINESS_WORDS, LEGAL_FORM_WORDS, NON_NAME_WORDS, PLACE_WORDS } from './card-vocabulary';
 import { GIVEN_NAMES } from './given-names';
 
 export interface PersonName {
@@ -53,6 +53,7 @@ function scoreName(phrases: string[], index: number, email: string | null, domai
 
   const hasGivenName = name.split(CONJUNCTION_PATTERN).some(startsWithGivenName);
   const isInMailbox = matchesMailbox(name, email);
+  const hasOwnMailbox = email?.startsWith(`${splitWords(name)[0]}@`) ?? false;
   const precedesJobTitle = isJobTitle(phrases[index + 1] ?? '');
   const evidence: [isPresent: boolean, weight: number][] = [
     [hasGivenName, 3],
@@ -60,8 +61,10 @@ function scoreName(phrases: string[], index: number, email: string | null, domai
     [isInMailbox, 2],
     [precedesJobTitle, 2],
     [isJobTitle(phrases[index - 1] ?? ''), 1],
-    [matchesDomain(name, domainNames) && !hasGivenName, -2],
+    [matchesDomain(name, domainNames) && !hasGivenName && !hasOwnMailbox, -2],
     [CONJUNCTION_PATTERN.test(name) && !hasGivenName, -1],
+    [phrases.length === 1 && /^\S+ \S+$/.test(name), 1],
+    [hasWordIn(name, PLACE_WORDS), -4],
     [name.includes(','), -2],
     [!name.includes(' '), -2],
     [hasWordIn(name, BUSINESS_WORDS), isInMailbox && hasGivenName ? -4 : -5],
@@ -87,7 +90,9 @@ function restoreCase(name: string): string {
 
 /** A couple's surname can be on its own line, as `Bob & Linda` above `Henderson`. */
 function findSurname(phrases: string[], index: number): string | undefined {
-  const hasFirstNamesOnly = phrases[index]?.split(' ').length === 3;
+  const words = splitWords(phrases[index] ?? '');
+  const hasFirstNamesOnly =
+    phrases[index]?.split(' ').length === 3 || GIVEN_NAMES.has(words.at(-1) ?? '');
   const nextPhrase = phrases[index + 1] ?? '';
   const isSurname =
     !nextPhrase.includes(' ') && hasNameShape(nextPhrase) && !hasWordIn(nextPhrase, BUSINESS_WORDS);

@@ -28,7 +28,8 @@ const LABEL_PATTERNS = [
   ['tollFree', /\b(?:toll|free|tf)\b/],
 ] as const;
 
-const LABEL_LINE_PATTERN = /^[a-zé]+[.:]?$/i;
+/** One word, or two that are a label, such as `Office fax` or `Fax Number:`. */
+const LABEL_LINE_PATTERN = /^[a-zé]+(?: (?:fax|line|no|number|phone|#))?[.:]*$/i;
 const ZIP_CODE_PATTERN = /^\d{5}-\d{4}$/;
 
 type PhoneKind = (typeof LABEL_PATTERNS)[number][0] | 'unlabelled';
