@@ -52,6 +52,8 @@ export function WalletForm({ item, isLocked = false }: WalletFormProps) {
 
   return (
     <View
+      // Fabric would otherwise create this view when it turns transparent, which drops the focus.
+      collapsable={false}
       style={[styles.container, !isForeground && styles.transparent, isLocked && styles.hidden]}
     >
       <FormScreen
