@@ -174,6 +174,18 @@ describe('restoring a backup', () => {
     expect(await readDatabaseFiles(context)).not.toContain('zzsecret');
   });
 
+  it('keeps a phone number that the contact form would refuse', async () => {
+    const source = await openFilledLogbook('new');
+    await source.context.db.execute("UPDATE contacts SET phone = 'ask at the office'");
+    const context = await openTestLogbook();
+
+    await restoreBytes(context, await createBackupBytes(source.context));
+
+    expect(await context.db.query('SELECT phone FROM contacts')).toEqual([
+      { phone: 'ask at the office' },
+    ]);
+  });
+
   it('repairs an attachment that was damaged on this phone', async () => {
     const { context, invoice } = await openFilledLogbook('owner');
     const content = await readStoredFile(context.services, invoice.filePath);

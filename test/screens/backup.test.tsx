@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { listCoaches } from '@/db/repos/coaches';
+import { resetLogFilter } from '@/stores/log-filter';
 import { createBackupBytes, queuePickedFile } from '@test/archive/archive-actions';
 import { openFilledLogbook } from '@test/archive/logbook-fixture';
 import { renderApp } from '@test/render-app';
@@ -113,6 +114,20 @@ describe('Restore a backup', () => {
     expect(
       await screen.findByLabelText('Log entries: 0 on this phone, 5 in the backup'),
     ).toBeOnTheScreen();
+  });
+
+  it('shows the restored entries in a Log that was filtered', async () => {
+    const context = await openCoachLogbook();
+    await queueBackup(context);
+    resetLogFilter({ text: 'zebra' });
+    await renderApp({ services: context.services, url: '/settings' });
+
+    await pressButton(/^Restore a backup/);
+    await pressButton('Restore this backup');
+    await pressButton('Replace');
+    await pressControl('tab', 'Log');
+
+    expect(await screen.findByText('Engine oil')).toBeOnTheScreen();
   });
 
   it.each([

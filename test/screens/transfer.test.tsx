@@ -1,5 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
+import { useSelectedCoachStore } from '@/stores/selected-coach';
 import {
   createBackupBytes,
   createTransferBytes,
@@ -70,6 +71,17 @@ describe('Transfer coach', () => {
     await pressControl('radio', /Pebble/);
 
     expect(screen.getAllByRole('switch', { checked: false })).toHaveLength(5);
+  });
+
+  it('keeps its coach when a notification selects another one', async () => {
+    const { context } = await openFilledLogbook('Juniper');
+    const selectedCoachId = await addCoach(context, { name: 'Pebble' });
+    await renderApp({ services: context.services, url: '/transfer' });
+    await pressButton('Select all');
+
+    await act(async () => useSelectedCoachStore.setState({ selectedCoachId }));
+
+    expect(await createAndUnpackFile(context.services)).not.toContain('Pebble');
   });
 
   it('names a missing attachment before it offers the share sheet', async () => {

@@ -51,7 +51,7 @@ export function TransferInclusions({ inventory, selection }: TransferInclusionsP
           icon={ENTRY_TYPE_APPEARANCE.maintenance.icon}
           tone="maintenance"
           title="Service and maintenance"
-          subtitle={`${formatCount(serviceItemCount, 'item')} · ${formatEntryCount(entryCounts.maintenance)}`}
+          subtitle={`${formatCount(serviceItemCount, 'item')} · ${formatEntryCount(entryCounts.maintenance)}, with their costs and notes`}
           accessory={<Icon name="checkmark-circle" size={24} color="ok" />}
         />
       </RowGroup>

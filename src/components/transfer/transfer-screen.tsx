@@ -1,16 +1,14 @@
 import { router } from 'expo-router';
-import { useEffect } from 'react';
 
 import { EmptyState } from '@/components/ui/empty-state';
 import { Screen } from '@/components/ui/screen';
-import { useTransferCoach } from '@/hooks/transfer/use-transfer-draft';
-import { resetTransferDraft } from '@/stores/transfer-draft';
+import { useNewTransferDraft, useTransferCoach } from '@/hooks/transfer/use-transfer-draft';
 
 import { TransferForm } from './transfer-form';
 
 export function TransferScreen() {
   const coach = useTransferCoach();
-  useEffect(() => () => resetTransferDraft(), []);
+  useNewTransferDraft();
 
   if (coach) return <TransferForm coach={coach} />;
   return (

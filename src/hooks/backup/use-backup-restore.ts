@@ -1,6 +1,7 @@
 import { useServices } from '@/context/services';
 import type { VerifiedBackup } from '@/operations/backup/inspect-backup';
 import { restoreBackup } from '@/operations/backup/restore-backup';
+import { resetLogFilter } from '@/stores/log-filter';
 
 import { useArchiveTask } from '../archive/use-archive-task';
 import { useLogbookMutation } from '../logbook/use-logbook-mutation';
@@ -12,9 +13,11 @@ export function useBackupRestore() {
 
   /** Resolves to true once the logbook is replaced. */
   async function replaceLogbook(backup: VerifiedBackup): Promise<boolean> {
-    const isRestored = (await runTask((task) => writeBackup(backup, task))) !== null;
-    if (isRestored) haptics.playSuccess();
-    return isRestored;
+    if ((await runTask((task) => writeBackup(backup, task))) === null) return false;
+    // A filter from before the restore would make the restored entries look lost.
+    resetLogFilter();
+    haptics.playSuccess();
+    return true;
   }
 
   return { ...progress, replaceLogbook };

@@ -1,6 +1,8 @@
+import { useEffect, useEffectEvent } from 'react';
+
 import { getTransferInventory } from '@/db/repos/transfer';
 import type { Coach } from '@/lib/records/coach';
-import { useTransferDraftStore } from '@/stores/transfer-draft';
+import { resetTransferDraft, useTransferDraftStore } from '@/stores/transfer-draft';
 
 import { useLogbookQuery } from '../logbook/use-logbook-query';
 import { useCoaches } from '../use-coaches';
@@ -11,6 +13,16 @@ export function useTransferCoach(): Coach | null {
   const coachId = useTransferDraftStore((draft) => draft.coachId);
   const selectedCoach = useSelectedCoach();
   return useCoaches().find(({ id }) => id === coachId) ?? selectedCoach;
+}
+
+/** Fixes the draft's coach on mount, since a tapped notification can select another one. */
+export function useNewTransferDraft(): void {
+  const selectedCoach = useSelectedCoach();
+  const startDraft = useEffectEvent(() => resetTransferDraft(selectedCoach?.id));
+  useEffect(() => {
+    startDraft();
+    return () => resetTransferDraft();
+  }, []);
 }
 
 export function useTransferInventory(coachId: string) {

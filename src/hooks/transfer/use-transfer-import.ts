@@ -1,6 +1,7 @@
 import { useServices } from '@/context/services';
 import { importTransfer } from '@/operations/transfer/import-transfer';
 import type { VerifiedTransfer } from '@/operations/transfer/inspect-transfer';
+import { resetLogFilter } from '@/stores/log-filter';
 
 import { useArchiveTask } from '../archive/use-archive-task';
 import { useLogbookMutation } from '../logbook/use-logbook-mutation';
@@ -17,6 +18,7 @@ export function useTransferImport() {
     const coachId = await runTask((task) => writeTransfer(transfer, task));
     if (coachId === null) return false;
     selectCoach(coachId);
+    resetLogFilter();
     haptics.playSuccess();
     return true;
   }

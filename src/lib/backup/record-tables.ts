@@ -6,7 +6,13 @@ import { ATTACHMENTS_DIRECTORY } from '@/constants/storage';
 import { archivedAttachmentSchema } from '../archive/attachment-schema';
 import { coachFieldsSchema } from '../records/coach';
 import { contactFieldsSchema } from '../records/contact';
-import { currencyField, dateField, nameField, readingField } from '../records/fields';
+import {
+  currencyField,
+  dateField,
+  nameField,
+  optionalTextField,
+  readingField,
+} from '../records/fields';
 import { logEntryFieldsSchema } from '../records/log-entry';
 import { serviceItemFieldsSchema } from '../records/service-item';
 import { walletItemFieldsSchema } from '../records/wallet-item';
@@ -60,6 +66,8 @@ export const RECORD_TABLES: Record<string, z.ZodType> = {
     createdAt: z.iso.datetime(),
   }),
   service_items: serviceItemRowSchema,
+  // Its foreign key to the entries is deferred. In this order, each entry is indexed only once.
+  completed_items: z.object({ position: z.int().min(0), name: nameField, date: dateField }),
   log_entries: logEntryFieldsSchema.omit({ completedItems: true }).extend({
     sequence: sequenceField,
     id: idField,
@@ -67,10 +75,21 @@ export const RECORD_TABLES: Record<string, z.ZodType> = {
     hasMissedFill: flagField,
     isFromPreviousOwner: flagField,
   }),
-  completed_items: z.object({ position: z.int().min(0), name: nameField, date: dateField }),
   readings: readingRowSchema,
-  wallet_items: walletItemFieldsSchema.extend({ sequence: sequenceField, id: idField }),
-  contacts: contactFieldsSchema.extend({ sequence: sequenceField, id: idField }),
+  // A form's link rules can change between releases, and must not refuse a whole backup. Each link
+  // is checked again when it is opened.
+  wallet_items: walletItemFieldsSchema.extend({
+    sequence: sequenceField,
+    id: idField,
+    phone: optionalTextField,
+  }),
+  contacts: contactFieldsSchema.extend({
+    sequence: sequenceField,
+    id: idField,
+    phone: optionalTextField,
+    email: optionalTextField,
+    website: optionalTextField,
+  }),
   attachments: archivedAttachmentSchema.extend({
     sequence: sequenceField,
     id: idField,

@@ -1,6 +1,6 @@
 import { classifyReading } from '../readings/meter-history';
 import type { Reading } from '../records/reading';
-import type { ServiceItem } from '../records/service-item';
+import { getTypedReading, type ServiceItem } from '../records/service-item';
 import { METERS, type Meter } from '../units';
 
 type MeterValue = Pick<Reading, 'meter' | 'source' | 'date' | 'value' | 'sequence'>;
@@ -9,15 +9,10 @@ export function getBaselineSequences(item: ServiceItem): Record<Meter, number> {
   return { odometer: item.odometerSequence, genHours: item.genHoursSequence };
 }
 
-/** A typed baseline is classified like the reading on an entry. */
 function listTypedBaselines(item: ServiceItem): MeterValue[] {
-  const values = { odometer: item.lastDoneOdometer, genHours: item.lastDoneGenHours };
   return METERS.flatMap((meter) => {
-    const value = values[meter];
-    const sequence = getBaselineSequences(item)[meter];
-    return value === null
-      ? []
-      : { meter, source: 'entry', date: item.lastDoneDate, value, sequence };
+    const reading = getTypedReading(item, meter);
+    return reading ? { ...reading, meter } : [];
   });
 }
 

@@ -3,7 +3,7 @@ import type { SqlExecutor } from '@/db/database';
 import { getCoach } from '@/db/repos/coaches';
 import { listLogEntries } from '@/db/repos/log-entries';
 import { getCurrentReadings } from '@/db/repos/readings';
-import { listServiceItemsWithCompletions } from '@/db/repos/service-items';
+import { listServiceItems } from '@/db/repos/service-items';
 import { listCoachFiles, listCoachMeterEvents, listReadingsOfEntries } from '@/db/repos/transfer';
 import { assertMemberSize } from '@/lib/archive/archive-error';
 import { TRANSFER_FORMAT } from '@/lib/archive/archive-kind';
@@ -39,7 +39,7 @@ async function loadRecords(
     coach: await getCoach(tx, coachId),
     currentReadings: await getCurrentReadings(tx, coachId),
     meterEvents: await listCoachMeterEvents(tx, coachId),
-    items: (await listServiceItemsWithCompletions(tx, coachId)).map(({ item }) => item),
+    items: await listServiceItems(tx, coachId),
     entries: await listLogEntries(tx, filter),
     entryReadings: await listReadingsOfEntries(tx, filter),
     attachments: listIncludedFiles(await listCoachFiles(tx, coachId), selection),
