@@ -199,6 +199,16 @@ describe('coaches', () => {
     expect(screen.getByRole('button', { name: 'Willow, switch coach' })).toBeOnTheScreen();
   });
 
+  it("shows another coach's overdue count in the switcher", async () => {
+    await addCoach(context);
+    await addServiceItem(context, await addCoach(context, { name: 'Willow', odometer: 15_000 }));
+    await openApp();
+
+    await pressButton('Juniper, switch coach');
+
+    expect(await screen.findByText('1 overdue')).toBeOnTheScreen();
+  });
+
   it('keeps the switched coach after a relaunch', async () => {
     await addCoach(context);
     await addCoach(context, { name: 'Willow' });

@@ -2,6 +2,7 @@ import { router, type Href } from 'expo-router';
 
 import { Button } from '@/components/ui/button';
 import { ButtonRow } from '@/components/ui/button-row';
+import { useOverdueCounts } from '@/hooks/coaches/use-overdue-counts';
 import { useSelectCoach } from '@/hooks/use-selected-coach';
 import type { Coach } from '@/lib/records/coach';
 
@@ -16,6 +17,7 @@ interface CoachSwitcherSheetProps {
 
 export function CoachSwitcherSheet({ isOpen, coach, onClose }: CoachSwitcherSheetProps) {
   const selectCoach = useSelectCoach();
+  const { data: overdueCounts } = useOverdueCounts(isOpen);
 
   function openRoute(href: Href) {
     onClose();
@@ -26,6 +28,7 @@ export function CoachSwitcherSheet({ isOpen, coach, onClose }: CoachSwitcherShee
     <CoachPickerSheet
       isOpen={isOpen}
       selectedCoachId={coach.id}
+      overdueCounts={overdueCounts}
       onSelect={selectCoach}
       onClose={onClose}
       footer={
