@@ -26,10 +26,12 @@ export function formatMonth(date: CalendarDate): string {
   return dayjs(date).format('MMMM YYYY');
 }
 
-/** `today`, `yesterday`, `12 days ago`, or `on Mar 2, 2026` after 60 days. */
+/** `today`, `yesterday`, `12 days ago`, or `on Mar 2` after 60 days. */
 export function formatAge(date: CalendarDate, today: CalendarDate): string {
   const dayCount = countDaysBetween(date, today);
   if (dayCount === 0) return 'today';
   if (dayCount === 1) return 'yesterday';
-  return dayCount > 1 && dayCount <= 60 ? `${dayCount} days ago` : `on ${formatDate(date)}`;
+  return dayCount > 1 && dayCount <= 60
+    ? `${dayCount} days ago`
+    : `on ${formatShortDate(date, today)}`;
 }

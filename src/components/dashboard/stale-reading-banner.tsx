@@ -1,6 +1,11 @@
 import { Banner } from '@/components/ui/banner';
 import { useToday } from '@/hooks/use-today';
-import { getMeterLabel, listCoachMeters } from '@/lib/readings/meter-labels';
+import {
+  getMeterLabel,
+  getUpdateLabel,
+  isTowedDistance,
+  listCoachMeters,
+} from '@/lib/readings/meter-labels';
 import { isReadingStale } from '@/lib/readings/reading-age';
 import type { Coach } from '@/lib/records/coach';
 import type { CurrentReadings } from '@/lib/records/reading';
@@ -28,7 +33,9 @@ export function StaleReadingBanner({ coach, readings, onUpdate }: StaleReadingBa
       title="Time for a new reading"
       message="What's due is only as current as your last reading."
       action={{
-        label: `Update ${getMeterLabel(staleMeter, coach).toLowerCase()}`,
+        label: isTowedDistance(staleMeter, coach)
+          ? getUpdateLabel(staleMeter, coach)
+          : `Update ${getMeterLabel(staleMeter, coach).toLowerCase()}`,
         onPress: () => onUpdate(staleMeter),
       }}
     />
