@@ -155,6 +155,18 @@ describe('Service Item Detail', () => {
     expect(screen.getByText('Check odometer')).toBeOnTheScreen();
   });
 
+  it('counts from a flagged baseline again once the owner confirms it', async () => {
+    const itemId = await addServiceItem(context, coachId);
+    await updateReading(context, { coachId, meter: 'odometer', value: 9_000 });
+    await updateReading(context, { coachId, meter: 'odometer', value: 14_700 });
+    await openApp(`/service-items/${itemId}`);
+
+    await pressButton('Fix the reading');
+    await pressButton('Save');
+
+    expect(await screen.findByText('At 15,000 mi')).toBeOnTheScreen();
+  });
+
   it("marks another coach's item done on that coach", async () => {
     const otherCoachId = await addCoach(context, { name: 'Pup', odometer: 30_000 });
     const itemId = await addServiceItem(context, otherCoachId);

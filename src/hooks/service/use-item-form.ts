@@ -22,11 +22,9 @@ function listCustomThresholds({ item }: ItemFormContext): ThresholdName[] {
   return THRESHOLD_NAMES.filter((name) => item[name] !== defaults[name]);
 }
 
-/** `isReplacingEstimate` opens an estimated item with its last-done fields shown. */
-export function useItemForm(context: ItemFormContext, isReplacingEstimate: boolean) {
-  const values = createItemFormValues(context);
+export function useItemForm(context: ItemFormContext) {
   const form = useZodForm({
-    defaultValues: isReplacingEstimate ? { ...values, isBaselineEstimated: false } : values,
+    defaultValues: createItemFormValues(context),
     schema: createItemFormSchema(context),
     toSchemaInput: (formValues) => toItemFields(formValues, context),
   });

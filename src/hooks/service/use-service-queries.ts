@@ -1,7 +1,8 @@
 import { getCurrentReadings } from '@/db/repos/readings';
 import { listServiceItems } from '@/db/repos/service-items';
 import type { Coach } from '@/lib/records/coach';
-import { loadCoachMeters, loadServiceDetail } from '@/operations/service/load-service-detail';
+import { loadServiceDetail } from '@/operations/service/load-service-detail';
+import { loadCoachMeters } from '@/operations/service/load-service-schedule';
 
 import { useLogbookQuery } from '../logbook/use-logbook-query';
 

@@ -30,6 +30,8 @@ export interface ItemFormValues extends Record<NumberFieldName, string> {
 export interface ItemFormContext extends CoachMeters {
   /** Null for a new item. */
   item: ServiceItem | null;
+  /** The owner came to enter or fix the baseline, so even unchanged values count as newly typed. */
+  isRetypingBaseline?: boolean;
   today: CalendarDate;
   locale: string;
 }
@@ -37,7 +39,8 @@ export interface ItemFormContext extends CoachMeters {
 const BLANK_INTERVALS = { intervalDistance: null, intervalMonths: null, intervalGenHours: null };
 
 /** An estimate never prefills the last-done fields, so only what the owner enters can replace it. */
-export function createItemFormValues({ item, today, locale }: ItemFormContext): ItemFormValues {
+export function createItemFormValues(context: ItemFormContext): ItemFormValues {
+  const { item, isRetypingBaseline, today, locale } = context;
   const toText = (value: number | null = null) => formatNumberInput(value, locale);
   const thresholds = item ?? getDefaultThresholds(BLANK_INTERVALS);
   const typedBaseline = item?.isBaselineEstimated ? null : item;
@@ -53,7 +56,7 @@ export function createItemFormValues({ item, today, locale }: ItemFormContext): 
     lastDoneDate: item ? (typedBaseline?.lastDoneDate ?? null) : today,
     lastDoneOdometer: toText(typedBaseline?.lastDoneOdometer),
     lastDoneGenHours: toText(typedBaseline?.lastDoneGenHours),
-    isBaselineEstimated: item?.isBaselineEstimated ?? false,
+    isBaselineEstimated: !isRetypingBaseline && (item?.isBaselineEstimated ?? false),
   };
 }
 
@@ -122,7 +125,8 @@ function getBaselineReadingError(meter: Meter, fields: ServiceBaseline, context:
   const name = BASELINE_FIELDS[meter];
   const { [name]: value, lastDoneDate: date } = fields;
   const current = readings[meter];
-  const isUnchanged = item?.[name] === value && item.lastDoneDate === date;
+  const isUnchanged =
+    !context.isRetypingBaseline && item?.[name] === value && item.lastDoneDate === date;
   if (value === null || current === null || isUnchanged) return null;
 
   const typed = classifyReading(

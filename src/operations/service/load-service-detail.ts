@@ -1,32 +1,15 @@
 import type { SqlExecutor } from '@/db/database';
 import { getCoach } from '@/db/repos/coaches';
-import { getCurrentReadings, listMeterEvents } from '@/db/repos/readings';
 import { countCompletions, findUsageSpan, listCompletions } from '@/db/repos/service-detail';
 import { findServiceItem } from '@/db/repos/service-items';
 import { addDays, type CalendarDate } from '@/lib/calendar-date';
-import type { Coach } from '@/lib/records/coach';
 import type { CurrentReadings } from '@/lib/records/reading';
 import { FORECAST_WINDOW_DAYS, forecastDueDate } from '@/lib/service/forecast';
-import {
-  isBaselineReplacedBy,
-  type CoachMeters,
-  type ServiceDetail,
-} from '@/lib/service/service-detail';
+import { isBaselineReplacedBy, type ServiceDetail } from '@/lib/service/service-detail';
 import type { Trigger } from '@/lib/service-status';
 
 import { getToday, type OperationContext } from '../context';
-import { loadServiceSchedule } from './load-service-schedule';
-
-export async function loadCoachMeters(db: SqlExecutor, coach: Coach): Promise<CoachMeters> {
-  return {
-    coach,
-    readings: await getCurrentReadings(db, coach.id),
-    events: {
-      odometer: await listMeterEvents(db, coach.id, 'odometer'),
-      genHours: await listMeterEvents(db, coach.id, 'genHours'),
-    },
-  };
-}
+import { loadCoachMeters, loadServiceSchedule } from './load-service-schedule';
 
 async function loadForecasts(
   db: SqlExecutor,

@@ -5,7 +5,19 @@ import type { CalendarDate } from '@/lib/calendar-date';
 import type { Coach } from '@/lib/records/coach';
 import { resolveBaseline } from '@/lib/service/baseline';
 import { scheduleItem, type ServiceSchedule } from '@/lib/service/schedule';
+import type { CoachMeters } from '@/lib/service/service-detail';
 import { compareUrgency } from '@/lib/service-status';
+
+export async function loadCoachMeters(db: SqlExecutor, coach: Coach): Promise<CoachMeters> {
+  return {
+    coach,
+    readings: await getCurrentReadings(db, coach.id),
+    events: {
+      odometer: await listMeterEvents(db, coach.id, 'odometer'),
+      genHours: await listMeterEvents(db, coach.id, 'genHours'),
+    },
+  };
+}
 
 /** Baselines and statuses are derived on every read, so no write can leave them stale. */
 export async function loadServiceSchedule(
@@ -13,12 +25,8 @@ export async function loadServiceSchedule(
   coach: Coach,
   today: CalendarDate,
 ): Promise<ServiceSchedule> {
-  const readings = await getCurrentReadings(db, coach.id);
+  const { readings, events } = await loadCoachMeters(db, coach);
   const storedItems = await listServiceItemsWithCompletions(db, coach.id);
-  const events = {
-    odometer: await listMeterEvents(db, coach.id, 'odometer'),
-    genHours: await listMeterEvents(db, coach.id, 'genHours'),
-  };
   const state = {
     odometer: readings.odometer?.value ?? null,
     genHours: readings.genHours?.value ?? null,

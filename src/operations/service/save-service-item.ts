@@ -19,6 +19,8 @@ export interface ServiceItemInput {
   id?: string;
   coachId: string;
   fields: ServiceItemFields;
+  /** Treats unchanged last-done readings as newly typed, which frees them from earlier corrections. */
+  isRetypingBaseline?: boolean;
 }
 
 export async function writeServiceItem(
@@ -37,19 +39,16 @@ export async function writeServiceItem(
   }
 
   // An unchanged baseline keeps its sequence, so a correction that lowered it still applies.
+  const kept = input.isRetypingBaseline ? null : previous;
   const lastSequence = await getLastReadingSequence(tx);
   const item: ServiceItem = {
     ...fields,
     id: input.id ?? context.services.crypto.createId(),
     coachId: input.coachId,
     odometerSequence:
-      previous?.lastDoneOdometer === fields.lastDoneOdometer
-        ? previous.odometerSequence
-        : lastSequence,
+      kept?.lastDoneOdometer === fields.lastDoneOdometer ? kept.odometerSequence : lastSequence,
     genHoursSequence:
-      previous?.lastDoneGenHours === fields.lastDoneGenHours
-        ? previous.genHoursSequence
-        : lastSequence,
+      kept?.lastDoneGenHours === fields.lastDoneGenHours ? kept.genHoursSequence : lastSequence,
     notifiedStatus: previous?.notifiedStatus ?? null,
   };
   await upsertServiceItems(tx, [item]);

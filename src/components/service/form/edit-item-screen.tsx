@@ -7,15 +7,15 @@ import { ServiceItemForm } from './service-item-form';
 
 interface EditItemScreenProps {
   id: string;
-  isReplacingEstimate: boolean;
+  isRetypingBaseline: boolean;
 }
 
-export function EditItemScreen({ id, isReplacingEstimate }: EditItemScreenProps) {
+export function EditItemScreen({ id, isRetypingBaseline }: EditItemScreenProps) {
   const query = useServiceDetail(id, 1);
   const detail = useInitialRecord(query);
   if (detail === undefined) return <PendingScreen title="Edit service item" query={query} />;
   if (detail === null) return <MissingItemScreen />;
   return (
-    <ServiceItemForm meters={detail} detail={detail} isReplacingEstimate={isReplacingEstimate} />
+    <ServiceItemForm meters={detail} detail={detail} isRetypingBaseline={isRetypingBaseline} />
   );
 }

@@ -21,13 +21,13 @@ interface ServiceItemFormProps {
   meters: CoachMeters;
   /** Absent for a new item. */
   detail?: ServiceDetail;
-  isReplacingEstimate?: boolean;
+  isRetypingBaseline?: boolean;
 }
 
 export function ServiceItemForm({
   meters,
   detail,
-  isReplacingEstimate = false,
+  isRetypingBaseline = false,
 }: ServiceItemFormProps) {
   const { locale } = useFormat();
   const today = useToday();
@@ -38,8 +38,8 @@ export function ServiceItemForm({
 
   const { coach } = meters;
   const item = detail?.scheduled.item ?? null;
-  const context = { ...meters, item, today, locale };
-  const itemForm = useItemForm(context, isReplacingEstimate);
+  const context = { ...meters, item, isRetypingBaseline, today, locale };
+  const itemForm = useItemForm(context);
   const { form } = itemForm;
 
   function finishSave() {
@@ -67,7 +67,7 @@ export function ServiceItemForm({
       title={item ? 'Edit service item' : 'New service item'}
       subtitle={coach.name}
       form={form}
-      onSave={(fields) => saveItem({ id: item?.id, coachId: coach.id, fields })}
+      onSave={(fields) => saveItem({ id: item?.id, coachId: coach.id, fields, isRetypingBaseline })}
       onSaved={finishSave}
       deleteAction={item ? createDeleteAction(item) : undefined}
     >
