@@ -84,8 +84,7 @@ module.exports = defineConfig([
         'error',
         {
           alphabetize: { order: 'asc' },
-          'newlines-between': 'always',
-          groups: ['builtin', 'external', 'internal', ['parent', 'sibling', 'index']],
+          groups: ['builtin', 'external', 'internal', 'parent', 'sibling'],
         },
       ],
       // These rules parse every imported package, and tsc reports the same errors.
