@@ -59,6 +59,37 @@ test('zooms a photo with a double tap', async ({ app, page }) => {
   await expect.poll(async () => (await photo.boundingBox())?.width).toBeGreaterThan(900);
 });
 
+test('zooms a photo with a pinch', async ({ app, page }) => {
+  await app.open({ hasSampleData: true, path: '/documents' });
+  await page.getByRole('button', { name: /^Registration\.jpg/ }).click();
+  const photo = page.getByRole('img', { name: 'Registration.jpg' });
+  await photo.hover({ force: true });
+
+  // Playwright's own touchscreen has one finger.
+  const session = await page.context().newCDPSession(page);
+  for (let spread = 20; spread <= 140; spread += 10) {
+    await session.send('Input.dispatchTouchEvent', {
+      type: spread === 20 ? 'touchStart' : 'touchMove',
+      touchPoints: [-spread, spread].map((offset, id) => ({ id, x: 195 + offset, y: 420 })),
+    });
+  }
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+
+  await expect.poll(async () => (await photo.boundingBox())?.width).toBeGreaterThan(780);
+});
+
+test('swipes to the adjacent photo', async ({ app, page }) => {
+  await app.open({ hasSampleData: true, path: '/documents' });
+  await page.getByRole('button', { name: /^Registration\.jpg/ }).click();
+  await page.getByRole('img', { name: 'Registration.jpg' }).hover({ force: true });
+
+  await page.mouse.down();
+  await page.mouse.move(380, 420, { steps: 10 });
+  await page.mouse.up();
+
+  await expect(page.getByRole('img', { name: 'Insurance card.jpg' })).toBeVisible();
+});
+
 test('shares a document with the bytes that were attached', async ({ app, page }) => {
   const lease = {
     name: 'Storage lease.pdf',

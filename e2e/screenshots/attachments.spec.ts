@@ -5,6 +5,21 @@ import { expect, test } from '../support/fixtures';
 const getButton = (page: Page, name: string | RegExp) =>
   page.getByRole('button', { name, exact: true });
 
+/** Empties the preview's file storage, and leaves the rows that refer to the files. */
+function clearStoredFiles(page: Page) {
+  return page.evaluate(
+    () =>
+      new Promise((resolve) => {
+        const request = indexedDB.open('files');
+        request.onsuccess = () => {
+          const transaction = request.result.transaction('blobs', 'readwrite');
+          transaction.objectStore('blobs').clear();
+          transaction.oncomplete = () => resolve(null);
+        };
+      }),
+  );
+}
+
 test('scanning a receipt', async ({ app, page }) => {
   await app.open({ hasSampleData: true, path: '/entries/new?scan=1', today: '2027-01-10' });
   await expect(getButton(page, 'Take photo')).toBeEnabled();
@@ -93,4 +108,27 @@ test('documents and the photo viewer', async ({ app, page }) => {
   await app.relaunch();
   await expect(getButton(page, 'Try again')).toBeVisible();
   await app.captureScreen('documents-error');
+});
+
+test('loading, adding and a missing photo', async ({ app, page }) => {
+  await app.open({ hasSampleData: true, path: '/documents' });
+  await expect(page.getByText('Registration.jpg')).toBeVisible();
+  await clearStoredFiles(page);
+  await app.relaunch();
+  await getButton(page, /^Registration\.jpg/).click();
+  await expect(page.getByText("This photo is missing or can't be read.")).toBeVisible();
+  await app.captureScreen('photo-missing');
+  await getButton(page, 'Close photo').click();
+
+  await app.hangDatabase(/INSERT INTO attachments/);
+  await getButton(page, 'Add a document').click();
+  const photo = await app.createPhoto(['Awning warranty']);
+  await app.pickFiles(getButton(page, /^Photos/), photo, photo, photo);
+  await expect(page.getByText('Adding 3 files')).toBeVisible();
+  await app.captureScreen('attachments-progress');
+
+  await app.hangDatabase(/parentType = 'coach'/);
+  await app.relaunch();
+  await expect(page.getByRole('heading', { name: 'Documents' })).toBeVisible();
+  await app.captureScreen('documents-loading');
 });

@@ -204,6 +204,15 @@ describe('undo', () => {
     expect((await listEntries()).map(({ id }) => id)).toEqual(earlierIds);
   });
 
+  it('lowers an estimated baseline that copied the imported reading', async () => {
+    const entryIds = await importText(FILL_CSV);
+    await addServiceItem(context, coachId, { lastDoneOdometer: 12_000, isBaselineEstimated: true });
+
+    await undoCsvImport(context, coachId, entryIds, createLongTask());
+
+    expect((await loadFirstItem(context, coachId)).nextDistance).toBe(15_000);
+  });
+
   it('restores the reading', async () => {
     await undoCsvImport(context, coachId, await importText(FILL_CSV), createLongTask());
 
