@@ -23,8 +23,7 @@ export function useToast() {
   const getErrorMessage = useErrorMessage();
   if (!setContent) throw new Error('useToast was called outside ToastProvider');
   return {
-    showToast: (message: string, options?: Pick<ToastContent, 'action'>) =>
-      setContent({ message, ...options }),
+    showToast: (message: string) => setContent({ message }),
     /** Shows the user message of a `UserFacingError`, and `fallbackMessage` for any other error. */
     showErrorToast: (error: unknown, fallbackMessage: string) =>
       setContent({ message: getErrorMessage(error, fallbackMessage), isError: true }),

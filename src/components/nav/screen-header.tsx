@@ -9,6 +9,9 @@ import { spacing } from '@/constants/theme';
 
 import { goBack } from './go-back';
 
+/** The header grows beyond it for a long title or large text. */
+export const HEADER_HEIGHT = 72;
+
 const LEADING_BUTTONS = {
   back: { label: 'Back', icon: 'chevron-back' },
   close: { label: 'Close', icon: 'close' },
@@ -81,7 +84,7 @@ export function ScreenHeader({
 
 const styles = StyleSheet.create({
   header: {
-    minHeight: 72,
+    minHeight: HEADER_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,

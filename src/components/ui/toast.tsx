@@ -3,19 +3,17 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { HEADER_HEIGHT } from '@/components/nav/screen-header';
 import { timings, TOAST_DURATION_MS } from '@/constants/motion';
-import { radius, sizes, spacing } from '@/constants/theme';
+import { radius, spacing } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
 
-import type { ButtonAction } from './button';
 import { Icon } from './icon';
-import { ScalePressable } from './scale-pressable';
 import { Text } from './text';
 
 export interface ToastContent {
   message: string;
   isError?: boolean;
-  action?: ButtonAction;
 }
 
 interface ToastProps {
@@ -23,9 +21,9 @@ interface ToastProps {
   onHide: () => void;
 }
 
-/** Appears under the status bar, where no footer, FAB, sheet or keyboard can cover it. */
+/** Appears under the screen's header, where no footer, FAB, sheet or keyboard can cover it. */
 export function Toast({ content, onHide }: ToastProps) {
-  const { message, isError, action } = content;
+  const { message, isError } = content;
   const { colors, shadows } = useTheme();
   const insets = useSafeAreaInsets();
   const progress = useSharedValue(0);
@@ -40,20 +38,13 @@ export function Toast({ content, onHide }: ToastProps) {
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(content.message);
-    const durationMs =
-      content.isError || content.action ? 2 * TOAST_DURATION_MS : TOAST_DURATION_MS;
+    const durationMs = content.isError ? 2 * TOAST_DURATION_MS : TOAST_DURATION_MS;
     const timeoutId = setTimeout(onHide, durationMs);
     return () => clearTimeout(timeoutId);
   }, [content, onHide]);
 
   return (
-    <View
-      style={[
-        styles.container,
-        action ? styles.interactive : styles.inert,
-        { top: insets.top + spacing.xs },
-      ]}
-    >
+    <View style={[styles.container, { top: insets.top + HEADER_HEIGHT }]}>
       <Animated.View
         style={[
           styles.toast,
@@ -68,20 +59,6 @@ export function Toast({ content, onHide }: ToastProps) {
         <Text variant="body" color="onInverse" style={styles.message}>
           {message}
         </Text>
-        {action && (
-          <ScalePressable
-            label={action.label}
-            onPress={() => {
-              onHide();
-              action.onPress();
-            }}
-            style={styles.action}
-          >
-            <Text variant="labelStrong" color="primaryTint" style={styles.actionLabel}>
-              {action.label}
-            </Text>
-          </ScalePressable>
-        )}
       </Animated.View>
     </View>
   );
@@ -93,20 +70,15 @@ const styles = StyleSheet.create({
     left: spacing.gutter,
     right: spacing.gutter,
     alignItems: 'center',
+    pointerEvents: 'none',
   },
-  inert: { pointerEvents: 'none' },
-  interactive: { pointerEvents: 'box-none' },
   toast: {
-    width: '100%',
-    maxWidth: 480,
-    minHeight: 60,
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.md,
+    gap: spacing.sm,
     paddingHorizontal: spacing.lg,
     borderRadius: radius.card,
   },
-  message: { flex: 1, paddingVertical: spacing.md },
-  action: { minWidth: sizes.touchTarget, minHeight: sizes.touchTarget, justifyContent: 'center' },
-  actionLabel: { textAlign: 'right', textDecorationLine: 'underline' },
+  message: { flexShrink: 1, paddingVertical: spacing.md },
 });
