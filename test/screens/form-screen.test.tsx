@@ -116,6 +116,16 @@ describe('saving', () => {
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Sage');
   });
 
+  it('shows the progress of a delete on its own button', async () => {
+    const { onDelete } = await openForm();
+    onDelete.mockReturnValue(new Promise(() => undefined));
+
+    await pressButton('Delete record');
+    await pressButton('Delete');
+
+    expect(screen.getByRole('button', { busy: true })).toHaveAccessibleName('Delete record');
+  });
+
   it('leaves without a discard prompt after a confirmed delete', async () => {
     const { getPathname } = await openForm();
     await typeInto('Name', 'Sage');

@@ -1,4 +1,4 @@
-import { useRef, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
@@ -56,6 +56,8 @@ export function FormScreen<Values extends FieldValues, Output, Result>({
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const contentRef = useRef<View>(null);
   const isFinishedRef = useRef(false);
+  const [lastAction, setLastAction] = useState<'save' | 'secondary' | 'delete'>('save');
+  const runningAction = isSubmitting ? lastAction : null;
 
   function scrollTo(y: number) {
     scrollRef.current?.scrollTo({ y: Math.max(y, 0) });
@@ -68,10 +70,16 @@ export function FormScreen<Values extends FieldValues, Output, Result>({
 
   function saveAndLeave() {
     if (isFinishedRef.current) return;
+    setLastAction('save');
     submit(onSave, (result) => {
       isFinishedRef.current = true;
       onSaved(result);
     });
+  }
+
+  function saveAndStay(saveOutput: (output: Output) => Promise<unknown>) {
+    setLastAction('secondary');
+    submit(saveOutput, () => scrollTo(0));
   }
 
   async function confirmAndDelete({
@@ -87,6 +95,7 @@ export function FormScreen<Values extends FieldValues, Output, Result>({
       isDestructive: true,
     });
     if (!isConfirmed) return;
+    setLastAction('delete');
     runAction(async () => {
       if ((await onDelete()) === false) return;
       isFinishedRef.current = true;
@@ -97,7 +106,7 @@ export function FormScreen<Values extends FieldValues, Output, Result>({
   const footer = (
     <>
       {errorMessage !== null && <Banner tone="overdue" message={errorMessage} />}
-      <Button label={saveLabel} isLoading={isSubmitting} onPress={saveAndLeave} />
+      <Button label={saveLabel} isLoading={runningAction === 'save'} onPress={saveAndLeave} />
     </>
   );
 
@@ -116,7 +125,8 @@ export function FormScreen<Values extends FieldValues, Output, Result>({
             <Button
               label={secondaryAction.label}
               variant="tinted"
-              onPress={() => submit(secondaryAction.onSave, () => scrollTo(0))}
+              isLoading={runningAction === 'secondary'}
+              onPress={() => saveAndStay(secondaryAction.onSave)}
             />
           )}
           {deleteAction && (
@@ -125,6 +135,7 @@ export function FormScreen<Values extends FieldValues, Output, Result>({
               icon="trash-outline"
               variant="tinted"
               tone="overdue"
+              isLoading={runningAction === 'delete'}
               onPress={() => void confirmAndDelete(deleteAction)}
             />
           )}
