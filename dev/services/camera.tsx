@@ -45,7 +45,7 @@ function useWebcam(): MediaStream | null {
 }
 
 /** Shows the next photo that a test supplied, or else the webcam, or else a drawn receipt. */
-function CameraView({ ref, isTorchOn, onReady, style }: CameraViewProps) {
+function CameraView({ ref, isTorchOn, onReady, onError, style }: CameraViewProps) {
   const suppliedPhoto = useStore(deviceStore, (state) => state.cameraPhotos[0]);
   const [defaultScene] = useState(drawDefaultScene);
   const stream = useWebcam();
@@ -80,6 +80,7 @@ function CameraView({ ref, isTorchOn, onReady, style }: CameraViewProps) {
           src={suppliedPhoto ?? defaultScene}
           alt=""
           onLoad={() => onReady()}
+          onError={() => onError(new Error('DeviceState.cameraPhotos[0] is not an image'))}
         />
       )}
     </View>
