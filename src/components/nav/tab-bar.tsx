@@ -1,5 +1,5 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
 import { Icon } from '@/components/ui/icon';
@@ -18,6 +18,9 @@ const TABS = [
   { name: 'reports', label: 'Reports', icon: 'bar-chart' },
   { name: 'more', label: 'More', icon: 'grid' },
 ] as const;
+
+/** The iOS home indicator leaves room in its inset. Android's navigation buttons fill theirs. */
+const BOTTOM_INSET_OVERLAP = Platform.OS === 'android' ? 0 : spacing.sm;
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { colors } = useTheme();
@@ -43,7 +46,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
         {
           backgroundColor: colors.surface,
           borderColor: colors.divider,
-          paddingBottom: Math.max(insets.bottom - spacing.sm, 0),
+          paddingBottom: Math.max(insets.bottom - BOTTOM_INSET_OVERLAP, 0),
         },
       ]}
     >
