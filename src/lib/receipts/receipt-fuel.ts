@@ -66,9 +66,8 @@ function isVolumeAndPrice(volume: PrintedNumber, price: PrintedNumber): boolean 
 }
 
 /** Pumps print thousandths. A shop's unlabelled quantity such as `2.000` counts bottles instead. */
-function hasPumpPrecision(volume: PrintedNumber, price: PrintedNumber): boolean {
-  const isItemCount = volume.role === null && Number.isInteger(volume.value);
-  return price.decimalCount === 3 || (volume.decimalCount === 3 && !isItemCount);
+function hasPumpPrecision({ value, decimalCount, role }: PrintedNumber): boolean {
+  return decimalCount === 3 && (role !== null || !Number.isInteger(value));
 }
 
 /** Lists the pairs whose product is also printed. Pumps may round where the app rounds half up. */
@@ -78,7 +77,7 @@ function listPurchases(numbers: PrintedNumber[], currency: string, isPropane: bo
     .map(({ value }) => toMinorUnits(value, currency));
   return numbers.flatMap((volume) =>
     numbers.flatMap((price) => {
-      const isFuel = isPropane || hasPumpPrecision(volume, price);
+      const isFuel = isPropane || hasPumpPrecision(volume) || hasPumpPrecision(price);
       if (volume === price || !isFuel || !isVolumeAndPrice(volume, price)) return [];
       const purchase = { fuelVolume: volume.value, fuelUnitPriceMilli: toMilli(price) };
       const product = calculateFuelCostMinor({ ...purchase, currency });
