@@ -2,7 +2,8 @@ import { useEffect, useRef } from 'react';
 
 import { useLogbook } from '@/context/logbook';
 import type { AttachmentDraft } from '@/lib/records/attachment';
-import { discardUnsavedFiles, stageAttachment } from '@/operations/attachments/stage-attachment';
+import { removeUnreferencedFiles } from '@/operations/attachments/attachment-transactions';
+import { stageAttachment } from '@/operations/attachments/stage-attachment';
 import type { PickedFile } from '@/services/types';
 
 /**
@@ -22,7 +23,7 @@ export function useAttachmentStaging(): (file: PickedFile) => Promise<Attachment
         const filePaths = results.flatMap((result) =>
           result.status === 'fulfilled' ? result.value.filePath : [],
         );
-        return discardUnsavedFiles(context, filePaths);
+        return removeUnreferencedFiles(context, filePaths);
       });
     };
   }, [context]);

@@ -1,10 +1,7 @@
-import { listUnreferencedPaths } from '@/db/repos/attachments';
 import type { LongTask } from '@/lib/long-task';
 import type { Attachment } from '@/lib/records/attachment';
-import type { StoragePath } from '@/services/types';
 
-import { removeFiles } from '../attachments/attachment-transactions';
-import { runBestEffort, type OperationContext } from '../context';
+import type { OperationContext } from '../context';
 import type { MemberSource } from './write-archive';
 
 /** Splits `attachments` by whether their files exist. Stored ones get the size of their file. */
@@ -35,11 +32,4 @@ export function createFileSource(
     isCompressible: false,
     readBytes: () => files.readBytes(files.getUri(filePath)),
   };
-}
-
-/** Asks the database which of `filePaths` are unused, so it is safe after a commit or a rollback. */
-export function removeUnreferencedFiles(context: OperationContext, filePaths: StoragePath[]) {
-  return runBestEffort(context, 'remove unreferenced files', async () =>
-    removeFiles(context, await listUnreferencedPaths(context.db, filePaths)),
-  );
 }

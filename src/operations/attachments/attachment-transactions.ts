@@ -1,6 +1,6 @@
 /** Files are written before the transaction commits and removed after it, so no row lacks its file. */
 import { truncateWriteAheadLog, type SqlExecutor } from '@/db/database';
-import { listAttachments, replaceAttachments } from '@/db/repos/attachments';
+import { listAttachments, listUnreferencedPaths, replaceAttachments } from '@/db/repos/attachments';
 import type { Attachment, AttachmentDraft, AttachmentParent } from '@/lib/records/attachment';
 
 import { runBestEffort, type OperationContext } from '../context';
@@ -14,6 +14,22 @@ export async function removeFiles(context: OperationContext, filePaths: string[]
   }
 }
 
+/** Asks the database which of `filePaths` are unused, so it is safe after a commit or a rollback. */
+export function removeUnreferencedFiles(context: OperationContext, filePaths: string[]) {
+  return runBestEffort(
+    context,
+    `remove unreferenced files among count=${filePaths.length}`,
+    async () => removeFiles(context, await listUnreferencedPaths(context.db, filePaths)),
+  );
+}
+
+/** Call it after a commit. The write-ahead log otherwise keeps copies of the deleted text. */
+export function eraseDeletedText(context: OperationContext): Promise<void> {
+  return runBestEffort(context, 'truncate the write-ahead log', () =>
+    truncateWriteAheadLog(context.db),
+  );
+}
+
 /** Commits `deleteRows`, then removes the files of the attachments that it resolves to. */
 export async function runDeletion(
   context: OperationContext,
@@ -24,9 +40,7 @@ export async function runDeletion(
     context,
     attachments.map(({ filePath }) => filePath),
   );
-  await runBestEffort(context, 'truncate the write-ahead log', () =>
-    truncateWriteAheadLog(context.db),
-  );
+  await eraseDeletedText(context);
 }
 
 /** Runs `writeParent` and makes `drafts` the parent's attachments, in one transaction. */
@@ -44,6 +58,7 @@ export async function saveWithAttachments(
     context,
     deletedAttachments.map(({ filePath }) => filePath),
   );
+  if (deletedAttachments.length > 0) await eraseDeletedText(context);
 }
 
 export function deleteWithAttachments(

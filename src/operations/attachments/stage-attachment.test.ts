@@ -4,7 +4,8 @@ import { buildPhotoBytes } from '@test/fakes/fake-images';
 import { createPickedFile, createPickedPdf, createPickedPhoto } from '@test/picked-files';
 import { addCoach, addEntry, openTestLogbook, type TestContext } from '@test/test-logbook';
 
-import { discardUnsavedFiles, stageAttachment } from './stage-attachment';
+import { removeUnreferencedFiles } from './attachment-transactions';
+import { stageAttachment } from './stage-attachment';
 
 let context: TestContext;
 let services: TestContext['services'];
@@ -104,7 +105,7 @@ it('discards only the files that were not saved', async () => {
   const unsavedDraft = await stageAttachment(context, createPickedPhoto(services, 'unsaved.jpg'));
   await addEntry(context, await addCoach(context), buildEntry('expense'), [savedDraft]);
 
-  await discardUnsavedFiles(context, [savedDraft.filePath, unsavedDraft.filePath]);
+  await removeUnreferencedFiles(context, [savedDraft.filePath, unsavedDraft.filePath]);
 
   expect(await services.files.list('attachments')).toEqual([savedDraft.filePath]);
 });

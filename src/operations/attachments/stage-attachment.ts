@@ -1,6 +1,5 @@
 /** A staged file is in attachment storage, and no row refers to it until its form is saved. */
 import { MAX_ATTACHMENT_BYTES, MAX_PHOTO_PIXEL_COUNT } from '@/constants/limits';
-import { listUnreferencedPaths } from '@/db/repos/attachments';
 import { getBaseName, toAttachmentName } from '@/lib/attachments/attachment-name';
 import {
   detectFileKind,
@@ -113,11 +112,4 @@ export async function stageAttachment(
   } finally {
     for (const uri of new Set([file.uri, sourceUri])) await removeTemporaryFile(context, uri);
   }
-}
-
-/** Removes the members of `filePaths` that no saved attachment refers to. */
-export function discardUnsavedFiles(context: OperationContext, filePaths: string[]): Promise<void> {
-  return runBestEffort(context, `discard unsaved files count=${filePaths.length}`, async () => {
-    await removeFiles(context, await listUnreferencedPaths(context.db, filePaths));
-  });
 }

@@ -1,4 +1,4 @@
-import { truncateWriteAheadLog, type Database } from '@/db/database';
+import type { Database } from '@/db/database';
 import {
   deleteAllRows,
   listAllAttachments,
@@ -13,11 +13,11 @@ import { toCalendarDate } from '@/lib/calendar-date';
 import { createSubtask, type LongTask } from '@/lib/long-task';
 import type { StoragePath } from '@/services/types';
 
-import { removeUnreferencedFiles } from '../archive/attachment-files';
 import { assertFreeSpace } from '../archive/free-space';
 import { processMembers } from '../archive/process-members';
 import { extractFiles } from '../archive/read-archive';
-import { runBestEffort, type OperationContext } from '../context';
+import { eraseDeletedText, removeUnreferencedFiles } from '../attachments/attachment-transactions';
+import type { OperationContext } from '../context';
 import { storeLastBackupDate } from './backup-status';
 import type { VerifiedBackup } from './inspect-backup';
 import { getDatabaseMember, listRecordTables, scanSnapshot, withSnapshot } from './read-snapshot';
@@ -102,7 +102,5 @@ export async function restoreBackup(
     ]);
   }
   await storeLastBackupDate(context, toCalendarDate(new Date(backup.manifest.createdAt)));
-  await runBestEffort(context, 'truncate the write-ahead log', () =>
-    truncateWriteAheadLog(context.db),
-  );
+  await eraseDeletedText(context);
 }

@@ -4,7 +4,8 @@ import type { ImportSource } from '@/lib/csv-import/types';
 import type { LongTask } from '@/lib/long-task';
 import type { PickedFile } from '@/services/types';
 
-import { runBestEffort, type OperationContext } from '../context';
+import { removeTemporaryFile } from '../attachments/stage-attachment';
+import type { OperationContext } from '../context';
 
 /** Resolves to null when the owner closes the picker. */
 export async function pickCsvFile({ services }: OperationContext): Promise<PickedFile | null> {
@@ -23,8 +24,6 @@ export async function readCsvFile(
     assertCsvSize((await files.getSize(uri)) ?? 0);
     return await readImportSource(await files.readBytes(uri), task);
   } finally {
-    await runBestEffort(context, `remove temporary file uri=${uri}`, () =>
-      files.removeTemporaryFile(uri),
-    );
+    await removeTemporaryFile(context, uri);
   }
 }

@@ -82,6 +82,11 @@ describe('edits', () => {
     expect(await listResultIds('quasar')).toEqual([]);
   });
 
+  it('leaves no text of a removed receipt in the database file', async () => {
+    await saveLogEntry(context, { id: entryId, coachId, fields: FIELDS, attachments: [] });
+    expect(readDatabaseText().match(/zeppelin/gi)).toBeNull();
+  });
+
   it('moves the entry and its attachment to a changed date', async () => {
     await editEntry({ date: '2026-03-01' });
     expect(await listIndexRows()).toEqual([

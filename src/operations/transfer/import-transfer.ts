@@ -5,9 +5,9 @@ import { getAttachmentPath } from '@/lib/attachments/file-type';
 import { createSubtask, type LongTask } from '@/lib/long-task';
 import type { Attachment } from '@/lib/records/attachment';
 
-import { removeUnreferencedFiles } from '../archive/attachment-files';
 import { assertFreeSpace } from '../archive/free-space';
 import { extractFiles } from '../archive/read-archive';
+import { removeUnreferencedFiles } from '../attachments/attachment-transactions';
 import type { OperationContext } from '../context';
 import { insertTransferRecords, type IdResolver } from './insert-transfer-records';
 import type { VerifiedTransfer } from './inspect-transfer';

@@ -1,10 +1,13 @@
-import { truncateWriteAheadLog } from '@/db/database';
 import { deleteWalletItemRow, upsertWalletItem } from '@/db/repos/wallet-items';
 import type { AttachmentDraft } from '@/lib/records/attachment';
 import { walletItemFieldsSchema, type WalletItemFields } from '@/lib/records/wallet-item';
 
-import { deleteWithAttachments, saveWithAttachments } from '../attachments/attachment-transactions';
-import { runBestEffort, type OperationContext } from '../context';
+import {
+  deleteWithAttachments,
+  eraseDeletedText,
+  saveWithAttachments,
+} from '../attachments/attachment-transactions';
+import type { OperationContext } from '../context';
 
 interface WalletItemInput {
   /** Absent for a new item. */
@@ -23,9 +26,7 @@ export async function saveWalletItem(
     upsertWalletItem(tx, item),
   );
   // A number or PIN that the edit removed would otherwise stay in the log.
-  await runBestEffort(context, 'truncate the write-ahead log', () =>
-    truncateWriteAheadLog(context.db),
-  );
+  await eraseDeletedText(context);
   return id;
 }
 

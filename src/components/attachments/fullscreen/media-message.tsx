@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon, type IconName } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
-import { spacing } from '@/constants/theme';
+import { sizes, spacing } from '@/constants/theme';
 
 /** Fills the content of `MediaFrame` when there is no picture to show. */
 export function MediaMessage({ icon, message }: { icon: IconName; message: string }) {
@@ -22,6 +22,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.md,
-    padding: spacing.xxl,
+    // Clears the paging buttons at both edges.
+    padding: sizes.touchTarget + spacing.xl,
   },
 });
