@@ -4,9 +4,9 @@ import { z } from 'zod';
 import type { CalendarDate } from '../calendar-date';
 import { formatDate } from '../date-format';
 import { roundReading } from '../decimal';
+import { isNearerNewMeter } from './meter-history';
 import { dateField, readingField } from '../records/fields';
 import type { Reading } from '../records/reading';
-import { isNearerNewMeter } from './meter-history';
 
 export const readingFormSchema = z.object({ value: readingField });
 

@@ -8,9 +8,9 @@ import {
   type TestContext,
 } from '@test/test-logbook';
 
-import { removeStaleFiles } from '../attachments/remove-stale-files';
 import { deleteLogEntry } from './delete-log-entry';
 import { saveLogEntry } from './save-log-entry';
+import { removeStaleFiles } from '../attachments/remove-stale-files';
 
 let context: TestContext;
 let coachId: string;

@@ -12,11 +12,11 @@ import {
   type TestContext,
 } from '@test/test-logbook';
 
+import { deleteReading } from './delete-reading';
+import { previewReadingUpdate, updateReading } from './update-reading';
 import { deleteLogEntry, previewLogEntryDeletion } from '../entries/delete-log-entry';
 import { previewLogEntry, saveLogEntry } from '../entries/save-log-entry';
 import { saveServiceItem } from '../service/save-service-item';
-import { deleteReading } from './delete-reading';
-import { previewReadingUpdate, updateReading } from './update-reading';
 
 let context: TestContext;
 let coachId: string;

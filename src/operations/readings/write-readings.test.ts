@@ -15,11 +15,11 @@ import {
   type TestContext,
 } from '@test/test-logbook';
 
-import { saveCoach } from '../coaches/save-coach';
-import { deleteLogEntry } from '../entries/delete-log-entry';
 import { deleteReading } from './delete-reading';
 import { replaceMeter } from './replace-meter';
 import { updateReading } from './update-reading';
+import { saveCoach } from '../coaches/save-coach';
+import { deleteLogEntry } from '../entries/delete-log-entry';
 
 const stepArbitrary = fc.record({
   kind: fc.constantFrom(

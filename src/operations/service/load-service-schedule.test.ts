@@ -14,9 +14,9 @@ import {
   type TestContext,
 } from '@test/test-logbook';
 
+import { saveServiceItem } from './save-service-item';
 import { deleteLogEntry } from '../entries/delete-log-entry';
 import { previewLogEntry, saveLogEntry } from '../entries/save-log-entry';
-import { saveServiceItem } from './save-service-item';
 
 let context: TestContext;
 let coachId: string;
