@@ -1,12 +1,7 @@
-import type { Page } from '@playwright/test';
-
 import { expect, test } from '../support/fixtures';
+import { getButton, getField } from '../support/locators';
 
 const MILLISECONDS_PER_DAY = 86_400_000;
-
-const getButton = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
-const getField = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
 
 test('first run', async ({ app, page }) => {
   await app.open();
@@ -138,4 +133,26 @@ test('more, coaches and settings', async ({ app, page }) => {
   await page.getByRole('radio', { name: 'Kilometers' }).click();
   await expect(getButton(page, 'Convert the numbers')).toBeVisible();
   await app.captureScreen('coach-unit-question');
+});
+
+test('a last-done reading above a correction', async ({ app, page }) => {
+  await app.open({ path: '/coaches/new' });
+  await getField(page, 'Name').fill('Juniper');
+  await getField(page, 'Odometer').fill('48,260');
+  await getButton(page, 'Save').click();
+  await getButton(page, 'Add one item').click();
+  await getField(page, 'Name').fill('Engine oil and filter');
+  await getField(page, 'Distance').fill('5,000');
+  await getField(page, 'Odometer then').fill('48,000');
+  await getButton(page, 'Save').click();
+  await getButton(page, 'Update reading, Odometer').click();
+  await getField(page, 'Odometer').fill('47,900');
+  await getButton(page, 'Save').click();
+  await getButton(page, 'Confirm correction').click();
+  await expect(page.getByText('Check odometer')).toBeVisible();
+  await app.captureScreen('dashboard-corrected-baseline');
+
+  await getButton(page, /^Engine oil and filter/).click();
+  await expect(getButton(page, 'Fix the reading')).toBeVisible();
+  await app.captureScreen('service-detail-corrected');
 });
