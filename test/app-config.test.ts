@@ -3,7 +3,7 @@ import { execFileSync } from 'node:child_process';
 import fs from 'node:fs';
 import path from 'node:path';
 
-import type { AndroidManifest, InfoPlist } from 'expo/config-plugins';
+import type { AndroidManifest, ExportedConfig, InfoPlist } from 'expo/config-plugins';
 
 import { darkTheme, lightTheme } from '@/constants/theme';
 
@@ -73,8 +73,11 @@ describe('Android', () => {
   // Introspection skips mods that write files, so this test runs the mod itself.
   it('removes INTERNET in the release manifest', async () => {
     const platformProjectRoot = createTestServices().device.rootDirectory;
-    const { mods } = withOfflineReleaseManifest({ name: 'Coachmile', slug: 'coachmile' });
-    await mods.android.dangerous({ modRequest: { platformProjectRoot } });
+    const { mods }: ExportedConfig = withOfflineReleaseManifest({
+      name: 'Coachmile',
+      slug: 'coachmile',
+    });
+    await mods?.android?.dangerous?.({ modRequest: { platformProjectRoot } } as never);
     const manifestPath = path.join(platformProjectRoot, 'app/src/release/AndroidManifest.xml');
     expect(fs.readFileSync(manifestPath, 'utf8')).toContain(
       '<uses-permission android:name="android.permission.INTERNET" tools:node="remove" />',

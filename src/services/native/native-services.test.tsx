@@ -46,7 +46,7 @@ describe('createNativeServices', () => {
 
   it("selects the platform's date picker", () => {
     expect(createNativeServices().DatePicker).toBe(
-      Platform.select({ ios: DatePickerSheet, android: DatePickerDialog }),
+      Platform.OS === 'ios' ? DatePickerSheet : DatePickerDialog,
     );
   });
 
