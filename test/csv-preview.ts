@@ -1,5 +1,5 @@
-import { TODAY } from './builders';
 import { previewCsv } from '../dev/preview-csv';
+import { TODAY } from './builders';
 
 /** Runs the import pipeline on `contents` without a logbook, on the date of the fake clock. */
 export function previewFile(

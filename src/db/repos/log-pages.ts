@@ -6,8 +6,8 @@ import type { Money } from '@/lib/money';
 import { toMatchQuery } from '@/lib/search/match-query';
 
 import { queryRow, type SqlExecutor } from '../database';
-import { buildEntryCondition, queryLogEntries } from './log-entries';
 import { SEQUENCE_MODULUS } from '../migrations/0001-initial-schema/search';
+import { buildEntryCondition, queryLogEntries } from './log-entries';
 
 /** The position of the last entry of a page. */
 export interface LogCursor {

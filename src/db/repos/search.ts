@@ -4,12 +4,12 @@ import { MATCH_END, MATCH_START, type MarkedText } from '@/lib/search/marked-tex
 import type { AttachmentResult, EntryResult, PersonalResult } from '@/lib/search/search-results';
 
 import { queryRow, type SqlExecutor } from '../database';
-import { queryLogEntries } from './log-entries';
 import {
   SEARCH_COLUMNS,
   SEQUENCE_MODULUS,
   type SearchTable,
 } from '../migrations/0001-initial-schema/search';
+import { queryLogEntries } from './log-entries';
 
 const EXCERPT_WORD_COUNT = 8;
 const MARKERS = `'${MATCH_START}', '${MATCH_END}'`;

@@ -5,10 +5,10 @@ import type { Coach } from '@/lib/records/coach';
 import type { LogEntry } from '@/lib/records/log-entry';
 import { previewLogEntry, saveLogEntry } from '@/operations/entries/save-log-entry';
 
-import type { EntryFormHandle } from './use-entry-form';
 import { useLogbookMutation } from '../logbook/use-logbook-mutation';
 import { useOperation } from '../logbook/use-operation';
 import { useConfirmReadingChanges } from '../readings/use-confirm-reading-changes';
+import type { EntryFormHandle } from './use-entry-form';
 
 const MISSING_READING_MESSAGE = 'Enter this reading to set the next service';
 

@@ -1,8 +1,8 @@
+import type { EntryType, FuelKind } from '../records/log-entry';
+import type { DistanceUnit } from '../units';
 import type { DateOrder } from './cells/dates';
 import type { DecimalSeparator } from './cells/numbers';
 import type { ImportVolumeUnit } from './cells/words';
-import type { EntryType, FuelKind } from '../records/log-entry';
-import type { DistanceUnit } from '../units';
 
 export interface CsvRow {
   /** The line of the file on which the row starts, from 1. */

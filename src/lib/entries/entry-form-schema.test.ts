@@ -1,8 +1,8 @@
 import { buildEntry, buildFuelEntry } from '@test/builders';
 import { changeFields, fillNewForm, FORM_CONTEXT, submitForm } from '@test/entry-form';
 
-import { toFormValues, type EntryFormValues } from './entry-form-values';
 import type { EntryType, LogEntryFields } from '../records/log-entry';
+import { toFormValues, type EntryFormValues } from './entry-form-values';
 
 describe('a new entry', () => {
   it.each<[EntryType, Partial<EntryFormValues>, Record<string, string>]>([

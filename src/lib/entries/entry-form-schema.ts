@@ -1,10 +1,10 @@
 import { z } from 'zod';
 
 import { toMinorUnits } from '../money';
-import { formatCostInput, formatPriceInput, type EntryFormContext } from './entry-form-values';
 import type { AttachmentDraft } from '../records/attachment';
 import { nameField, optionalTextField } from '../records/fields';
 import { getEntryDateError, logEntryFieldsSchema, type LogEntryFields } from '../records/log-entry';
+import { formatCostInput, formatPriceInput, type EntryFormContext } from './entry-form-values';
 
 export interface EntryFormOutput {
   fields: LogEntryFields;

@@ -1,7 +1,7 @@
 import { buildCompletion, buildEntry, buildFuelEntry } from '@test/builders';
 
-import { getEntryRowTitle, listEntryDetails, listEntryFlags } from './entry-text';
 import type { LogEntry, LogEntryFields } from '../records/log-entry';
+import { getEntryRowTitle, listEntryDetails, listEntryFlags } from './entry-text';
 
 it.each<[string, string, LogEntryFields]>([
   [

@@ -1,6 +1,6 @@
-import { hasMatch, type MarkedText } from './marked-text';
 import type { Attachment } from '../records/attachment';
 import { getEntryHeadline, getEntryPlace, type LogEntry } from '../records/log-entry';
+import { hasMatch, type MarkedText } from './marked-text';
 
 export const SEARCH_SECTIONS = ['entries', 'attachments', 'contacts', 'wallet'] as const;
 export type SearchSection = (typeof SEARCH_SECTIONS)[number];

@@ -14,9 +14,9 @@ import { toCategoryKey, type LogEntryRecord } from '@/lib/records/log-entry';
 
 import { runDeletion } from '../attachments/attachment-transactions';
 import type { OperationContext } from '../context';
-import { separateDuplicates, type CsvImportInput } from './separate-duplicates';
 import { insertLogEntries } from '../entries/insert-log-entries';
 import { runReadingWrite } from '../readings/run-reading-write';
+import { separateDuplicates, type CsvImportInput } from './separate-duplicates';
 
 /** Entries of one date are listed in the order of insertion, so a newest-first file is reversed. */
 function orderOldestFirst(rows: ImportedRow[]): ImportedRow[] {

@@ -8,10 +8,10 @@ import { buildEntry, buildFuelEntry } from '@test/builders';
 import { importEntries } from '@test/import-entries';
 import { addCoach, addEntry, openTestLogbook } from '@test/test-logbook';
 
-import { loadLogCounts, loadLogPage, type LogPage } from './load-log-page';
 import { deleteCoach } from '../coaches/delete-coach';
 import { deleteLogEntry } from '../entries/delete-log-entry';
 import { saveLogEntry } from '../entries/save-log-entry';
+import { loadLogCounts, loadLogPage, type LogPage } from './load-log-page';
 
 async function createLog(entries: LogEntryFields[]) {
   const context = await openTestLogbook();

@@ -15,11 +15,11 @@ import {
   type TestContext,
 } from '@test/test-logbook';
 
-import { searchLogbook } from './search-logbook';
 import { addCoachDocument, deleteCoachDocument } from '../attachments/coach-documents';
 import { deleteCoach } from '../coaches/delete-coach';
 import { deleteLogEntry } from '../entries/delete-log-entry';
 import { saveLogEntry } from '../entries/save-log-entry';
+import { searchLogbook } from './search-logbook';
 
 const FIELDS = buildEntry('maintenance', {
   notes: 'Xylophone',

@@ -7,8 +7,8 @@ import { useField } from '@/components/forms/use-field';
 import { Sheet } from '@/components/ui/sheet';
 import { useUsedCategories } from '@/hooks/entries/use-entry-queries';
 
-import { CategoryPicker } from './category-picker';
 import type { EntryFieldsProps } from '../entry-fields-props';
+import { CategoryPicker } from './category-picker';
 
 export function CategoryField({ control, type }: EntryFieldsProps) {
   const { onChange, error, frameRef } = useField({ control, name: 'category' });

@@ -1,8 +1,8 @@
 import { DateField } from '@/components/forms/date-field';
 import { FieldRow } from '@/components/forms/field-row';
 
-import { CategoryField } from './category-field';
 import type { EntryFieldsProps } from '../entry-fields-props';
+import { CategoryField } from './category-field';
 
 export function DateCategoryRow(props: EntryFieldsProps) {
   const { control, context, type } = props;

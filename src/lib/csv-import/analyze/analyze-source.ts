@@ -1,4 +1,19 @@
 /** Finds what a file does not say, and prefills the answers. */
+import { createSubtask, processInBatches, type LongTask } from '../../long-task';
+import { getDecimalSeparator } from '../../number-format';
+import type { FuelKind } from '../../records/log-entry';
+import type { DistanceUnit } from '../../units';
+import { getLocaleDateOrder } from '../cells/dates';
+import { toWords } from '../cells/words';
+import { ROW_BATCH_SIZE } from '../limits';
+import type {
+  ImportChoices,
+  ImportFormat,
+  ImportInput,
+  ImportSource,
+  MappedRow,
+  RowValues,
+} from '../types';
 import {
   addNotationEvidence,
   createNotationEvidence,
@@ -12,22 +27,7 @@ import {
   inferVolumeUnit,
   isNonZero,
 } from './infer-row';
-import { createSubtask, processInBatches, type LongTask } from '../../long-task';
-import { getDecimalSeparator } from '../../number-format';
-import type { FuelKind } from '../../records/log-entry';
-import type { DistanceUnit } from '../../units';
-import { getLocaleDateOrder } from '../cells/dates';
-import { toWords } from '../cells/words';
-import { ROW_BATCH_SIZE } from '../limits';
 import { listIgnoredColumns, mapRows } from './map-rows';
-import type {
-  ImportChoices,
-  ImportFormat,
-  ImportInput,
-  ImportSource,
-  MappedRow,
-  RowValues,
-} from '../types';
 
 const INPUT_ORDER: ImportInput[] = [
   'vehicle',

@@ -1,10 +1,4 @@
 /** Decides the date order and the decimal separators from all rows, never cell by cell. */
-import {
-  addDateEvidence,
-  resolveDateNotation,
-  type DateEvidence,
-  type DateNotation,
-} from './detect-date-order';
 import type { DateOrder } from '../cells/dates';
 import {
   findDecimalSeparator,
@@ -13,6 +7,12 @@ import {
   type DecimalSeparator,
 } from '../cells/numbers';
 import { NUMBER_FIELDS, type NumberField, type RowValues } from '../types';
+import {
+  addDateEvidence,
+  resolveDateNotation,
+  type DateEvidence,
+  type DateNotation,
+} from './detect-date-order';
 
 interface NumberEvidence {
   /** The decimal separators that at least one cell requires. */

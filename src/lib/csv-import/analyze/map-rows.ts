@@ -1,5 +1,4 @@
 /** Translates the tables of any format into rows of the shared fields. */
-import { createSplitNumberFinder } from './split-numbers';
 import { mapInBatches, type LongTask } from '../../long-task';
 import { isDateCell } from '../cells/dates';
 import { toHeaderKey } from '../read/headers';
@@ -12,6 +11,7 @@ import {
   type MappedRow,
   type RowValues,
 } from '../types';
+import { createSplitNumberFinder } from './split-numbers';
 
 const PLACEHOLDER_FIELDS = new Set<ImportField>([
   ...NUMBER_FIELDS,

@@ -1,7 +1,7 @@
-import { analyzeSource } from './analyze-source';
-import { describeQuestion, listAskedInputs } from './questions';
 import { createLongTask } from '../../long-task';
 import { readImportSource } from '../read/read-import-source';
+import { analyzeSource } from './analyze-source';
+import { describeQuestion, listAskedInputs } from './questions';
 
 async function analyzeText(text: string) {
   const task = createLongTask();

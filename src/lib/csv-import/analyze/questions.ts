@@ -1,14 +1,14 @@
 /** The wording of what the import asks. An ambiguous cell is shown as each answer would read it. */
 import { ENTRY_NAMES, FUEL_KIND_LABELS } from '@/constants/entry-labels';
 
-import type { ImportAnalysis } from './analyze-source';
-import type { DateNotation } from './detect-date-order';
 import { formatDate } from '../../date-format';
 import { formatCount, formatNumber } from '../../number-format';
 import { ENTRY_TYPES, FUEL_KINDS } from '../../records/log-entry';
 import { parseDateCell, type DateOrder } from '../cells/dates';
 import { parseNumberCell, type DecimalSeparator } from '../cells/numbers';
 import type { ImportChoices, ImportInput } from '../types';
+import type { ImportAnalysis } from './analyze-source';
+import type { DateNotation } from './detect-date-order';
 
 export interface ImportQuestion<Input extends ImportInput = ImportInput> {
   title: string;

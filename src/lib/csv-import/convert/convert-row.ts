@@ -2,14 +2,6 @@
 import { DEFAULT_CATEGORIES } from '@/constants/categories';
 import { MAX_NAME_LENGTH } from '@/constants/limits';
 
-import {
-  InvalidRowError,
-  quoteCell,
-  readCurrency,
-  readDate,
-  readFlag,
-  readNumber,
-} from './read-cells';
 import type { CalendarDate } from '../../calendar-date';
 import { roundReading, roundToDecimals, scaleToInteger } from '../../decimal';
 import { calculateFuelCostMinor } from '../../fuel-cost';
@@ -33,6 +25,14 @@ import {
 } from '../analyze/infer-row';
 import { findEntryType } from '../cells/words';
 import type { ImportChoices, ImportField, RowValues } from '../types';
+import {
+  InvalidRowError,
+  quoteCell,
+  readCurrency,
+  readDate,
+  readFlag,
+  readNumber,
+} from './read-cells';
 
 const LITERS_PER_UK_GALLON = 4.54609;
 

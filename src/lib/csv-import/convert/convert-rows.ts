@@ -1,10 +1,10 @@
-import { convertRow, findRowNotice, type ImportTarget } from './convert-row';
 import { processInBatches, type LongTask } from '../../long-task';
 import type { LogEntryFields } from '../../records/log-entry';
 import { toVehicleKey, type ImportAnalysis } from '../analyze/analyze-source';
 import { ROW_BATCH_SIZE } from '../limits';
-import { InvalidRowError } from './read-cells';
 import type { CsvRow, ImportChoices, RowValues } from '../types';
+import { convertRow, findRowNotice, type ImportTarget } from './convert-row';
+import { InvalidRowError } from './read-cells';
 
 export interface ImportedRow {
   row: CsvRow;

@@ -1,9 +1,9 @@
-import type { ImportedRow } from './convert-rows';
 import { getEntryMeter } from '../../readings/entry-readings';
 import { classifyReading, type MeterEvent } from '../../readings/meter-history';
 import { detectReadingChange } from '../../readings/reading-change';
 import type { Coach } from '../../records/coach';
 import type { Meter } from '../../units';
+import type { ImportedRow } from './convert-rows';
 
 export interface ReadingIncrease {
   meter: Meter;

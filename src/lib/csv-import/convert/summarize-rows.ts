@@ -1,7 +1,7 @@
-import type { ImportedRow } from './convert-rows';
 import type { CalendarDate } from '../../calendar-date';
 import { sumByCurrency, type Money } from '../../money';
 import { ENTRY_TYPES, type EntryType } from '../../records/log-entry';
+import type { ImportedRow } from './convert-rows';
 
 export interface ImportSummary {
   entryCount: number;

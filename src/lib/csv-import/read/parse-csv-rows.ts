@@ -1,11 +1,11 @@
 import Papa from 'papaparse';
 
-import { countKnownHeaders } from './guess-columns';
-import { HEADER_SEARCH_ROW_COUNT } from './headers';
 import type { LongTask } from '../../long-task';
 import { UserFacingError } from '../../user-facing-error';
 import { createRowLimitError, MAX_CSV_ROW_COUNT } from '../limits';
 import type { CsvRow } from '../types';
+import { countKnownHeaders } from './guess-columns';
+import { HEADER_SEARCH_ROW_COUNT } from './headers';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const DELIMITER_SAMPLE_LENGTH = 32_768;

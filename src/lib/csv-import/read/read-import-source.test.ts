@@ -1,7 +1,7 @@
 import { previewFile } from '@test/csv-preview';
 
-import { readImportSource } from './read-import-source';
 import { createLongTask, TaskCancelledError } from '../../long-task';
+import { readImportSource } from './read-import-source';
 
 const buildRows = (rowCount: number) => `Date,Cost\n${'2026-03-04,1\n'.repeat(rowCount)}`;
 const encodeText = (text: string) => new TextEncoder().encode(text);

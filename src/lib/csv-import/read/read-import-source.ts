@@ -1,4 +1,3 @@
-import { decodeCsv } from './decode-csv';
 import type { LongTask } from '../../long-task';
 import { UserFacingError } from '../../user-facing-error';
 import { detectCoachmile } from '../formats/coachmile';
@@ -8,8 +7,9 @@ import { detectFuellyFuel, detectFuellyService } from '../formats/fuelly';
 import { detectLubeLoggerFuel, detectLubeLoggerService } from '../formats/lubelogger';
 import { detectSpreadsheet } from '../formats/spreadsheet';
 import { createRowLimitError, MAX_CSV_ROW_COUNT } from '../limits';
-import { parseCsvRows } from './parse-csv-rows';
 import type { CsvRow, ImportSource } from '../types';
+import { decodeCsv } from './decode-csv';
+import { parseCsvRows } from './parse-csv-rows';
 
 function detectFormat(rows: CsvRow[]): ImportSource {
   return (
