@@ -69,6 +69,7 @@ describe('phone', () => {
 
 describe('name', () => {
   it.each([
+    ["PAT O'BRIEN-MCCOY", "Pat O'Brien-McCoy"],
     ['Thaddeus Okonkwo\n(415) 555-0119', 'Thaddeus Okonkwo'],
     ['Okoro Cabinetry\nChidi Okoro\nchidi@okoro.example', 'Chidi Okoro'],
     ['Dennis & Carol Ann\nVandenberg\nCamp Hosts', 'Dennis & Carol Ann Vandenberg'],

@@ -83,7 +83,8 @@ function restoreCase(name: string): string {
       if (CONJUNCTION_PATTERN.test(` ${word} `)) return word.toLowerCase();
       return word
         .toLowerCase()
-        .replace(/(?<=^|^mc|['"“(.-])[^"“(]/g, (letter) => letter.toUpperCase());
+        .replace(/(?<=^|['"“(.-])[^"“(]/g, (letter) => letter.toUpperCase())
+        .replace(/(?<=\bMc)./g, (letter) => letter.toUpperCase());
     })
     .join(' ');
 }
