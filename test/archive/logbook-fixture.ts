@@ -23,7 +23,7 @@ export function writePhoto(context: OperationContext, text: string) {
   return writeAttachmentDraft(context, { bytes, fileName: `${text}.jpg`, ocrText: text });
 }
 
-async function attachTo(
+export async function attachTo(
   context: OperationContext,
   parent: AttachmentParent,
   draft: AttachmentDraft,
