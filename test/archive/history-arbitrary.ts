@@ -1,10 +1,16 @@
-/** Random sequences of the owner's actions, with corrections, replaced meters and typed baselines. */
+/** Random sequences of the owner's actions, with corrections, replaced meters, edits and conversions. */
 import fc from 'fast-check';
 
+import { getCoach } from '@/db/repos/coaches';
+import { findLogEntry } from '@/db/repos/log-entries';
+import { listMeterEvents } from '@/db/repos/readings';
 import { addDays } from '@/lib/calendar-date';
 import { ENTRY_TYPES } from '@/lib/records/log-entry';
-import { METERS } from '@/lib/units';
+import { DISTANCE_UNITS, METERS } from '@/lib/units';
+import { saveCoach } from '@/operations/coaches/save-coach';
 import { deleteLogEntry } from '@/operations/entries/delete-log-entry';
+import { saveLogEntry } from '@/operations/entries/save-log-entry';
+import { deleteReading } from '@/operations/readings/delete-reading';
 import { replaceMeter } from '@/operations/readings/replace-meter';
 import { updateReading } from '@/operations/readings/update-reading';
 
@@ -60,6 +66,17 @@ const action = fc.oneof(
     }),
   },
   { weight: 1, arbitrary: fc.record({ kind: fc.constant('deleteLastEntry') }) },
+  { weight: 1, arbitrary: fc.record({ kind: fc.constant('redateFirstEntry'), date }) },
+  { weight: 1, arbitrary: fc.record({ kind: fc.constant('deleteFirstEvent'), meter }) },
+  {
+    weight: 1,
+    arbitrary: fc.record({
+      kind: fc.constant('editCoach'),
+      unit: fc.constantFrom(...DISTANCE_UNITS),
+      isTowable: fc.boolean(),
+      hasGenerator: fc.boolean(),
+    }),
+  },
 );
 
 export const historyArbitrary = fc.record({
@@ -83,6 +100,12 @@ async function addGeneratedEntry(
   return addEntry(context, coachId, buildEntry(type, { ...fields, completedItems }), drafts);
 }
 
+async function redateEntry(context: TestContext, id: string, entryDate: string) {
+  const entry = await findLogEntry(context.db, id);
+  if (!entry) return;
+  await saveLogEntry(context, { ...entry, fields: { ...entry, date: entryDate }, attachments: [] });
+}
+
 export async function openLogbookWithHistory({ actions, ...coachFields }: History) {
   const context = await openTestLogbook();
   const coachId = await addCoach(context, { ...coachFields, odometer: 0, genHours: null });
@@ -93,6 +116,15 @@ export async function openLogbookWithHistory({ actions, ...coachFields }: Histor
     if (step.kind === 'updateReading') await updateReading(context, { ...step, coachId });
     if (step.kind === 'replaceMeter') await replaceMeter(context, { ...step, coachId });
     if (step.kind === 'deleteLastEntry') await deleteLogEntry(context, entryIds.pop() ?? '');
+    if (step.kind === 'redateFirstEntry') await redateEntry(context, entryIds[0] ?? '', step.date);
+    if (step.kind === 'deleteFirstEvent') {
+      const [event] = await listMeterEvents(context.db, coachId, step.meter);
+      if (event) await deleteReading(context, event.sequence);
+    }
+    if (step.kind === 'editCoach') {
+      const fields = { ...(await getCoach(context.db, coachId)), ...step };
+      await saveCoach(context, { id: coachId, fields, shouldConvertDistances: true });
+    }
     if (step.kind === 'addEntry')
       entryIds.push(await addGeneratedEntry(context, coachId, itemIds, step));
     if (step.kind === 'addItem') {
