@@ -1,4 +1,4 @@
-import { ImportCoachScreen } from '@/components/transfer/import-coach-screen';
+import { ImportCoachScreen } from '@/components/transfer/import/import-coach-screen';
 
 export default function ImportCoachRoute() {
   return <ImportCoachScreen />;

@@ -49,9 +49,9 @@ describe('what leaves the phone', () => {
   it('holds no text from the wallet, contacts, another coach, or anything excluded', async () => {
     const { context } = await openFilledLogbook('SECRET');
     const coachId = await addCoach(context);
-    const untickedPhoto = await writePhoto(context, 'SECRET-unticked');
+    const deselectedPhoto = await writePhoto(context, 'SECRET-deselected');
     const invoice = await writePhoto(context, 'included-invoice');
-    await addEntry(context, coachId, buildEntry('maintenance'), [invoice, untickedPhoto]);
+    await addEntry(context, coachId, buildEntry('maintenance'), [invoice, deselectedPhoto]);
     for (const type of ['fuel', 'campground', 'restaurant', 'expense'] as const) {
       const text = `SECRET-${type}`;
       const fields = buildEntry(type, {
@@ -66,7 +66,7 @@ describe('what leaves the phone', () => {
     const text = unpackToText(
       await createTransferBytes(context, coachId, {
         entryTypes: [],
-        excludedAttachmentIds: new Set([untickedPhoto.id]),
+        excludedAttachmentIds: new Set([deselectedPhoto.id]),
       }),
     );
 
@@ -178,7 +178,7 @@ describe('what arrives', () => {
     expect(await countSearchMatches(context, 'invoice')).toBe(1);
   });
 
-  it('attaches a ticked document to the new coach', async () => {
+  it('attaches a selected document to the new coach', async () => {
     const seller = await openFilledLogbook('seller');
 
     const { context, coachId } = await transferToNewPhone(seller, {

@@ -38,7 +38,7 @@ describe('Transfer coach', () => {
     expect(screen.getByText('Create transfer file (1 of 5)')).toBeOnTheScreen();
   });
 
-  it('leaves out an attachment that the seller unticks', async () => {
+  it('leaves out an attachment that the seller deselects', async () => {
     const { services } = await openTransferScreen();
 
     await pressButton('Select all');
@@ -51,7 +51,7 @@ describe('Transfer coach', () => {
     expect(text).not.toContain('Juniper-invoice');
   });
 
-  it('includes a coach document once the seller ticks it', async () => {
+  it('includes a coach document once the seller selects it', async () => {
     const { services } = await openTransferScreen();
 
     await pressButton('Coach documents, 0 of 1 file');

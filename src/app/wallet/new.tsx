@@ -1,4 +1,4 @@
-import { WalletForm } from '@/components/wallet/wallet-form';
+import { WalletForm } from '@/components/wallet/form/wallet-form';
 
 export default function NewWalletItemRoute() {
   return <WalletForm />;

@@ -10,7 +10,7 @@ import type { FuelEconomy } from '@/lib/fuel-economy';
 import type { Coach } from '@/lib/records/coach';
 import { sumField } from '@/lib/reports/spending';
 
-import { EconomyChart } from './economy-chart';
+import { EconomyChart } from './charts/economy-chart';
 
 export function EconomySection({ coach, economy }: { coach: Coach; economy: FuelEconomy }) {
   const { locale, formatCount, formatReading } = useFormat();

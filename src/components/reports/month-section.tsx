@@ -11,7 +11,7 @@ import { formatMonth } from '@/lib/date-format';
 import { getMonthPage } from '@/lib/reports/chart-series';
 import type { MonthTotal } from '@/lib/reports/spending';
 
-import { MonthChart } from './month-chart';
+import { MonthChart } from './charts/month-chart';
 
 export function MonthSection({ months }: { months: MonthTotal[] }) {
   const { formatMoney } = useFormat();

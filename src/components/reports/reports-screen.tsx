@@ -8,10 +8,10 @@ import { ALL_TIME, formatDateRange } from '@/lib/date-range';
 import type { Coach } from '@/lib/records/coach';
 import type { ReportFilter } from '@/lib/reports/report';
 
-import { CategoryFilterSheet } from './category-filter-sheet';
 import { EmptyReport } from './empty-report';
 import { ExportActions } from './export-actions';
-import { FilterChips } from './filter-chips';
+import { CategoryFilterSheet } from './filters/category-filter-sheet';
+import { FilterChips } from './filters/filter-chips';
 import { ReportSections } from './report-sections';
 
 const NO_FILTER: ReportFilter = { range: ALL_TIME, categoryKeys: [] };

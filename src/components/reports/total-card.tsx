@@ -6,7 +6,7 @@ import { Text } from '@/components/ui/text';
 import { useFormat } from '@/hooks/use-format';
 import type { Spending } from '@/lib/reports/spending';
 
-import { CategoryChart } from './category-chart';
+import { CategoryChart } from './charts/category-chart';
 
 /** A longer amount does not fit a 320-point screen at the display size. */
 const MAX_DISPLAY_LENGTH = 11;

@@ -31,7 +31,7 @@ const FILE_KINDS = {
   },
   documents: {
     title: 'Coach documents',
-    subtitle: 'Tick the ones that go with the coach',
+    subtitle: 'Choose the ones that go with the coach',
     listFiles: listDocuments,
   },
 };

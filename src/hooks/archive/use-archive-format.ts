@@ -14,7 +14,7 @@ export function useArchiveFormat() {
     return `${format.formatCount(fileCount, 'file')} · ${formatSize(sizeBytes)}`;
   }
 
-  /** `38 files · 21 MB`, or `36 of 38 files · 20 MB` when some are unticked. */
+  /** `38 files · 21 MB`, or `36 of 38 files · 20 MB` when some are deselected. */
   function formatFileSelection(selectedFiles: { sizeBytes: number }[], fileCount: number) {
     const sizeBytes = sumSizes(selectedFiles);
     if (selectedFiles.length === fileCount) return formatFileTotal(fileCount, sizeBytes);

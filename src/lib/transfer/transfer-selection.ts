@@ -52,7 +52,7 @@ export function sumEntryCounts(
   return types.reduce((sum, type) => sum + entryCounts[type], 0);
 }
 
-/** Lists the attachments of the included entries, whether or not the seller has unticked them. */
+/** Lists the attachments of the included entries, whether or not the seller has deselected them. */
 export function listOfferedAttachments(files: CoachFile[], selection: TransferSelection) {
   const includedTypes = listIncludedTypes(selection);
   return files.filter(({ entryType }) => entryType !== null && includedTypes.includes(entryType));

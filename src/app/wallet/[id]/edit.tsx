@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 
-import { EditWalletItemScreen } from '@/components/wallet/edit-wallet-item-screen';
+import { EditWalletItemScreen } from '@/components/wallet/form/edit-wallet-item-screen';
 
 export default function EditWalletItemRoute() {
   const { id } = useLocalSearchParams<{ id: string }>();

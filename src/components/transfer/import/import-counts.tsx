@@ -7,7 +7,7 @@ import { useFormat } from '@/hooks/use-format';
 import type { TransferManifest } from '@/lib/transfer/transfer-format';
 import { OPTIONAL_ENTRY_TYPES } from '@/lib/transfer/transfer-selection';
 
-import { ENTRY_GROUP_LABELS } from './entry-type-labels';
+import { ENTRY_GROUP_LABELS } from '../entry-type-labels';
 
 interface CountRow {
   label: string;

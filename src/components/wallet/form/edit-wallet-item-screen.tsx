@@ -3,7 +3,7 @@ import { useInitialRecord } from '@/hooks/logbook/use-initial-record';
 import { useWalletItem } from '@/hooks/wallet/use-wallet-items';
 
 import { LockableWalletForm } from './lockable-wallet-form';
-import { MissingWalletItemScreen } from './missing-wallet-item-screen';
+import { MissingWalletItemScreen } from '../missing-wallet-item-screen';
 
 export function EditWalletItemScreen({ id }: { id: string }) {
   const query = useWalletItem(id);
