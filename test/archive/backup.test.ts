@@ -174,16 +174,18 @@ describe('restoring a backup', () => {
     expect(await readDatabaseFiles(context)).not.toContain('zzsecret');
   });
 
-  it('keeps a phone number that the contact form would refuse', async () => {
+  it.each([
+    "UPDATE contacts SET phone = 'ask at the office'",
+    'UPDATE service_items SET lastDoneOdometer = -0.5',
+    'UPDATE log_entries SET fuelVolume = 40.0001 WHERE fuelVolume IS NOT NULL',
+  ])('keeps a stored value that its form would refuse, after %s', async (sql) => {
     const source = await openFilledLogbook('new');
-    await source.context.db.execute("UPDATE contacts SET phone = 'ask at the office'");
+    await source.context.db.execute(sql);
     const context = await openTestLogbook();
 
     await restoreBytes(context, await createBackupBytes(source.context));
 
-    expect(await context.db.query('SELECT phone FROM contacts')).toEqual([
-      { phone: 'ask at the office' },
-    ]);
+    expect(await dumpLogbook(context)).toEqual(await dumpLogbook(source.context));
   });
 
   it('repairs an attachment that was damaged on this phone', async () => {

@@ -1,21 +1,16 @@
-/** The tables that a restore copies, and the rules that their rows must meet. */
+/**
+ * The tables that a restore copies, and what the code needs of their rows. The database enforces the
+ * column types. The forms' limits do not apply: a value that a phone held must not cost its owner
+ * the whole backup.
+ */
 import { z } from 'zod';
 
 import { ATTACHMENTS_DIRECTORY } from '@/constants/storage';
 
 import { archivedAttachmentSchema } from '../archive/attachment-schema';
-import { coachFieldsSchema } from '../records/coach';
-import { contactFieldsSchema } from '../records/contact';
-import {
-  currencyField,
-  dateField,
-  nameField,
-  optionalTextField,
-  readingField,
-} from '../records/fields';
-import { logEntryFieldsSchema } from '../records/log-entry';
-import { serviceItemFieldsSchema } from '../records/service-item';
-import { walletItemFieldsSchema } from '../records/wallet-item';
+import { currencyField, dateField } from '../records/fields';
+import { ENTRY_TYPES } from '../records/log-entry';
+import { WALLET_KINDS } from '../records/wallet-item';
 import { DISTANCE_UNITS, METERS } from '../units';
 
 /** The search index packs a sequence into eight decimal digits. */
@@ -25,15 +20,25 @@ const flagField = z.literal([0, 1]);
 
 const GENERATED_PATH_PATTERN = new RegExp(`^${ATTACHMENTS_DIRECTORY}/[0-9a-f-]{36}\\.(jpg|pdf)$`);
 
+const intervalField = z.number().positive().nullable();
+
 const serviceItemRowSchema = z
-  .looseObject({
+  .object({
     id: idField,
-    isBaselineEstimated: flagField.transform(Boolean),
+    intervalDistance: intervalField,
+    intervalMonths: intervalField,
+    intervalGenHours: intervalField,
+    lastDoneDate: dateField,
+    lastDoneOdometer: z.number().nullable(),
+    lastDoneGenHours: z.number().nullable(),
+    isBaselineEstimated: flagField,
     odometerSequence: sequenceField,
     genHoursSequence: sequenceField,
     notifiedStatus: z.enum(['overdue', 'dueSoon', 'ok']).nullable(),
   })
-  .refine((row) => serviceItemFieldsSchema.safeParse(row).success);
+  .refine((row) => (row.intervalDistance ?? row.intervalMonths ?? row.intervalGenHours) !== null)
+  .refine((row) => row.intervalDistance === null || row.lastDoneOdometer !== null)
+  .refine((row) => row.intervalGenHours === null || row.lastDoneGenHours !== null);
 
 const readingRowSchema = z
   .object({
@@ -41,11 +46,9 @@ const readingRowSchema = z
     meter: z.enum([...METERS, 'towOdometer']),
     source: z.enum(['manual', 'entry', 'correction', 'replacement']),
     date: dateField,
-    value: readingField,
-    replacedValue: readingField.nullable(),
+    replacedValue: z.number().nullable(),
     entryId: z.string().nullable(),
     meterIndex: z.int().min(0),
-    lifetimeValue: z.number(),
     isCorrected: flagField,
   })
   .refine((row) => (row.source === 'entry') === (row.entryId !== null))
@@ -59,37 +62,34 @@ export const RECORD_TABLES: Record<string, z.ZodType> = {
     defaultUnit: z.enum(DISTANCE_UNITS),
     notificationsEnabled: flagField,
   }),
-  coaches: coachFieldsSchema.extend({
+  coaches: z.object({
     id: idField,
+    unit: z.enum(DISTANCE_UNITS),
     isTowable: flagField,
     hasGenerator: flagField,
     createdAt: z.iso.datetime(),
   }),
   service_items: serviceItemRowSchema,
   // Its foreign key to the entries is deferred. In this order, each entry is indexed only once.
-  completed_items: z.object({ position: z.int().min(0), name: nameField, date: dateField }),
-  log_entries: logEntryFieldsSchema.omit({ completedItems: true }).extend({
+  completed_items: z.object({ position: z.int().min(0), date: dateField }),
+  log_entries: z.object({
     sequence: sequenceField,
     id: idField,
+    type: z.enum(ENTRY_TYPES),
+    date: dateField,
+    currency: currencyField,
     isPartialFill: flagField,
     hasMissedFill: flagField,
     isFromPreviousOwner: flagField,
   }),
   readings: readingRowSchema,
-  // A form's link rules can change between releases, and must not refuse a whole backup. Each link
-  // is checked again when it is opened.
-  wallet_items: walletItemFieldsSchema.extend({
+  wallet_items: z.object({
     sequence: sequenceField,
     id: idField,
-    phone: optionalTextField,
+    kind: z.enum(WALLET_KINDS),
+    expires: dateField.nullable(),
   }),
-  contacts: contactFieldsSchema.extend({
-    sequence: sequenceField,
-    id: idField,
-    phone: optionalTextField,
-    email: optionalTextField,
-    website: optionalTextField,
-  }),
+  contacts: z.object({ sequence: sequenceField, id: idField, metDate: dateField.nullable() }),
   attachments: archivedAttachmentSchema.extend({
     sequence: sequenceField,
     id: idField,
