@@ -1,5 +1,6 @@
 import type { Database } from '@/db/database';
-import { toCalendarDate, type CalendarDate } from '@/lib/calendar-date';
+import type { CalendarDate } from '@/lib/calendar-date';
+import { toSystemDate } from '@/lib/system-date';
 import type { TaskQueue } from '@/lib/task-queue';
 import type { Services } from '@/services/types';
 
@@ -12,7 +13,7 @@ export interface OperationContext {
 }
 
 export function getToday({ services }: OperationContext): CalendarDate {
-  return toCalendarDate(services.clock.getNow());
+  return toSystemDate(services.clock.getNow());
 }
 
 /** Runs work whose failure must not fail the caller, such as clean-up after a commit. */
