@@ -89,6 +89,23 @@ it('lowers an estimate on a replacement meter', async () => {
   expect(await loadNextDistance()).toBe(5_100);
 });
 
+it('never lowers an estimate below 0', async () => {
+  coachId = await addCoach(context, { odometer: 0 });
+  await addItemAt(0);
+  await replaceMeter(context, {
+    coachId,
+    meter: 'odometer',
+    date: TODAY,
+    oldMeterValue: 0,
+    newMeterValue: 500,
+    value: 500,
+  });
+  await setOdometer(0);
+  await setOdometer(600);
+  await deleteCurrentReading();
+  expect((await loadFirstItem(context, coachId)).item.lastDoneOdometer).toBe(0);
+});
+
 describe('a typed baseline of 43,000 when the reading returns to 42,000', () => {
   beforeEach(async () => {
     await setOdometer(44_000);

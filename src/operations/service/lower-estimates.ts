@@ -27,7 +27,9 @@ export async function lowerEstimates(
     // A correction already lowers it, and deleting that correction must restore it.
     if (correctedLifetimeValue <= current.lifetimeValue) return [];
     const excess = lifetimeValue - current.lifetimeValue;
-    return { ...item, [BASELINE_FIELDS[meter]]: roundReading(estimate.value - excess) };
+    // A correction below the first value of a replacement meter makes the lifetime value negative.
+    const value = Math.max(0, roundReading(estimate.value - excess));
+    return { ...item, [BASELINE_FIELDS[meter]]: value };
   });
   await upsertServiceItems(tx, loweredItems);
 }
