@@ -37,6 +37,15 @@ test('scanning a receipt', async ({ app, page }) => {
   await app.captureScreen('receipt-applied');
 });
 
+test('a camera that does not start', async ({ app, page, problemMonitor }) => {
+  problemMonitor.allowConsoleError(/Camera failed to start/);
+  await app.open({ hasSampleData: true, path: '/entries/new?type=expense' });
+  await app.setCameraPhotos({ name: 'x.jpg', mimeType: 'image/jpeg', buffer: Buffer.from('x') });
+  await getButton(page, 'Camera').click();
+  await expect(getButton(page, 'Try again')).toBeVisible();
+  await app.captureScreen('camera-failed');
+});
+
 test('permissions and refused files', async ({ app, page }) => {
   await app.open({
     hasSampleData: true,
