@@ -30,7 +30,11 @@ export function EntryRow({ entry, fill, coach, onDelete }: EntryRowProps) {
   const flags = listEntryFlags(entry, { ...coach, ...fill });
   const { rating, attachmentCount } = entry;
 
-  const subtitleParts = [...details, rating !== null && `★\u00A0${rating}`];
+  // A line never breaks between a number and its unit, or before a separator.
+  const subtitle = [...details, rating !== null && `★\u00A0${rating}`]
+    .filter(Boolean)
+    .join('\u00A0· ')
+    .replace(/(\d) /g, '$1\u00A0');
   const labelParts = [
     title,
     typeLabel,
@@ -46,7 +50,7 @@ export function EntryRow({ entry, fill, coach, onDelete }: EntryRowProps) {
       icon={icon}
       tone={tone}
       title={title}
-      subtitle={subtitleParts.filter(Boolean).join('\u00A0· ')}
+      subtitle={subtitle}
       value={cost}
       caption={<AttachmentCount count={attachmentCount} />}
       footer={flags.length > 0 && <EntryBadges flags={flags} />}
