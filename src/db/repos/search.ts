@@ -1,7 +1,12 @@
 /** Each search takes the result of `toMatchQuery`, and lists the newest `limit` matches. */
 import type { LogEntry } from '@/lib/records/log-entry';
 import { MATCH_END, MATCH_START, type MarkedText } from '@/lib/search/marked-text';
-import type { AttachmentResult, EntryResult, PersonalResult } from '@/lib/search/search-results';
+import type {
+  AttachmentResult,
+  EntryResult,
+  ParentEntry,
+  PersonalResult,
+} from '@/lib/search/search-results';
 
 import { queryRow, type SqlExecutor } from '../database';
 import {
@@ -32,7 +37,6 @@ function buildMatchClauses(table: SearchTable, sourceTable: string): string {
 }
 
 async function loadEntriesById(db: SqlExecutor, ids: string[]): Promise<Map<string, LogEntry>> {
-  if (ids.length === 0) return new Map();
   const entries = await queryLogEntries(db, 'WHERE entry.id IN (SELECT value FROM json_each(?))', [
     JSON.stringify(ids),
   ]);
@@ -81,30 +85,41 @@ export async function searchEntries(
   });
 }
 
+type AttachmentMatchRow = Omit<AttachmentResult, 'section' | 'parentEntry'> & {
+  parentEntry: string | null;
+};
+
+const SELECT_PARENT_ENTRY = `
+  SELECT json_object(
+    'coachId', coachId, 'type', type, 'date', date, 'title', title,
+    'placeName', placeName, 'vendor', vendor, 'category', category,
+    'completedItems', (
+      SELECT json_group_array(json_object('serviceItemId', serviceItemId, 'name', name) ORDER BY position)
+      FROM completed_items WHERE entryId = entry.id
+    )
+  ) FROM log_entries AS entry WHERE entry.id = parentId`;
+
 export async function searchAttachments(
   db: SqlExecutor,
   matchQuery: string,
   limit: number,
 ): Promise<AttachmentResult[]> {
-  const rows = await db.query<Omit<AttachmentResult, 'section' | 'parentEntry'>>(
+  const rows = await db.query<AttachmentMatchRow>(
     `SELECT source.id, parentType, parentId, filePath, mime,
        ${selectMarked('attachment_search', 'fileName')} AS fileName,
        ${selectExcerpt('attachment_search', 'ocrText')} AS excerpt,
        CASE parentType
          WHEN 'coach' THEN (SELECT name FROM coaches WHERE id = parentId)
          WHEN 'contact' THEN (SELECT name FROM contacts WHERE id = parentId)
-       END AS parentName
+       END AS parentName,
+       (${SELECT_PARENT_ENTRY}) AS parentEntry
      ${buildMatchClauses('attachment_search', 'attachments')}`,
     [matchQuery, limit],
   );
-  const entriesById = await loadEntriesById(
-    db,
-    rows.map(({ parentId }) => parentId),
-  );
-  return rows.map((row) => ({
+  return rows.map(({ parentEntry, ...row }) => ({
     ...row,
     section: 'attachments',
-    parentEntry: entriesById.get(row.parentId) ?? null,
+    parentEntry: parentEntry === null ? null : (JSON.parse(parentEntry) as ParentEntry),
   }));
 }
 

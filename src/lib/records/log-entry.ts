@@ -132,8 +132,13 @@ export function getEntryPlace(entry: Pick<LogEntryFields, 'placeName' | 'vendor'
   return entry.placeName ?? entry.vendor;
 }
 
+export type HeadlineFields = Pick<
+  LogEntryFields,
+  'title' | 'completedItems' | 'placeName' | 'vendor' | 'category'
+>;
+
 /** Returns the most specific text that names the entry in a list. */
-export function getEntryHeadline(entry: LogEntryFields): string {
+export function getEntryHeadline(entry: HeadlineFields): string {
   const itemNames = entry.completedItems.map((item) => item.name).join(', ');
   return entry.title ?? (itemNames || getEntryPlace(entry)) ?? entry.category;
 }

@@ -1,5 +1,10 @@
 import type { Attachment } from '../records/attachment';
-import { getEntryHeadline, getEntryPlace, type LogEntry } from '../records/log-entry';
+import {
+  getEntryHeadline,
+  getEntryPlace,
+  type HeadlineFields,
+  type LogEntry,
+} from '../records/log-entry';
 import { hasMatch, type MarkedText } from './marked-text';
 
 export const SEARCH_SECTIONS = ['entries', 'attachments', 'contacts', 'wallet'] as const;
@@ -12,6 +17,9 @@ export interface EntryResult {
   entry: LogEntry;
 }
 
+/** What a result shows of the entry that holds an attachment. */
+export type ParentEntry = HeadlineFields & Pick<LogEntry, 'coachId' | 'type' | 'date'>;
+
 export interface AttachmentResult extends Pick<
   Attachment,
   'id' | 'parentType' | 'parentId' | 'filePath' | 'mime'
@@ -21,7 +29,7 @@ export interface AttachmentResult extends Pick<
   excerpt: MarkedText | null;
   /** The name of a parent coach or contact. */
   parentName: string | null;
-  parentEntry: LogEntry | null;
+  parentEntry: ParentEntry | null;
 }
 
 export interface PersonalResult {
