@@ -100,6 +100,8 @@ export async function deleteAllRows(tx: SqlExecutor, tableNames: string[]): Prom
     );
 
   await runSearchCommand("'secure-delete', 0");
+  // One statement empties an index faster than the record tables' triggers do, row by row.
+  for (const { name } of searchTables) await tx.execute(`DELETE FROM ${name}`);
   for (const name of tableNames) await tx.execute(`DELETE FROM ${name}`);
   await runSearchCommand("'rebuild', NULL");
   await runSearchCommand("'secure-delete', 1");

@@ -54,7 +54,7 @@ const readingRowSchema = z
   .refine((row) => (row.source === 'entry') === (row.entryId !== null))
   .refine((row) => (row.source === 'replacement') === (row.replacedValue !== null));
 
-/** A table comes after the tables that it refers to. Triggers derive every table that is not here. */
+/** In the order of insertion. Triggers derive every table that is not here. */
 export const RECORD_TABLES: Record<string, z.ZodType> = {
   settings: z.object({
     id: z.literal(1),
@@ -70,7 +70,13 @@ export const RECORD_TABLES: Record<string, z.ZodType> = {
     createdAt: z.iso.datetime(),
   }),
   service_items: serviceItemRowSchema,
-  // Its foreign key to the entries is deferred. In this order, each entry is indexed only once.
+  // These two precede the entries, so that the search index is written once and in date order.
+  attachments: archivedAttachmentSchema.extend({
+    sequence: sequenceField,
+    id: idField,
+    filePath: z.string().regex(GENERATED_PATH_PATTERN),
+    sizeBytes: z.int().min(0),
+  }),
   completed_items: z.object({ position: z.int().min(0), date: dateField }),
   log_entries: z.object({
     sequence: sequenceField,
@@ -90,10 +96,4 @@ export const RECORD_TABLES: Record<string, z.ZodType> = {
     expires: dateField.nullable(),
   }),
   contacts: z.object({ sequence: sequenceField, id: idField, metDate: dateField.nullable() }),
-  attachments: archivedAttachmentSchema.extend({
-    sequence: sequenceField,
-    id: idField,
-    filePath: z.string().regex(GENERATED_PATH_PATTERN),
-    sizeBytes: z.int().min(0),
-  }),
 };
