@@ -22,6 +22,7 @@ const NATIVE_LIBRARIES = [
   'expo-localization',
   'expo-notifications',
   'expo-print',
+  'expo-screen-capture',
   'expo-sharing',
   'expo-splash-screen',
   'expo-sqlite',

@@ -46,6 +46,7 @@ describe('Android', () => {
   it('removes the unused permissions that libraries merge in', () => {
     expect(listPermissions({ isRemoved: true })).toEqual([
       'READ_EXTERNAL_STORAGE',
+      'READ_MEDIA_IMAGES',
       'RECORD_AUDIO',
       'SYSTEM_ALERT_WINDOW',
       'WRITE_EXTERNAL_STORAGE',

@@ -34,6 +34,8 @@ function getRegion(): Region {
 }
 
 const deviceLock: DeviceLock = {
+  // A browser has no app switcher snapshot.
+  setScreenProtected: async () => undefined,
   async requestUnlock(promptMessage) {
     const { unlockPolicy } = deviceStore.getState();
     if (unlockPolicy !== 'ask') return unlockPolicy === 'accept';

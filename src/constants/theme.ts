@@ -139,7 +139,6 @@ export const typography = {
   button: { fontFamily: fonts.semibold, fontSize: 17, lineHeight: 22 },
   bodyStrong: { fontFamily: fonts.semibold, fontSize: 16, lineHeight: 22 },
   body: { fontFamily: fonts.regular, fontSize: 16, lineHeight: 22 },
-  labelStrong: { fontFamily: fonts.semibold, fontSize: 14, lineHeight: 20 },
   label: { fontFamily: fonts.semibold, fontSize: 14, lineHeight: 20 },
   caption: { fontFamily: fonts.regular, fontSize: 14, lineHeight: 20 },
   section: {

@@ -38,6 +38,7 @@ export function createFakeServices(rootDirectory: string) {
     photoPickerResults: [] as (PickedFile[] | 'denied')[],
     filePickerResults: [] as PickedFile[][],
     datePickerResults: [] as CalendarDate[],
+    screenProtectionKeys: new Set<string>(),
     unlockPrompts: [] as string[],
     sharedFiles: [] as { path: string; mime: string }[],
     viewedFiles: [] as { path: string; mime: string }[],
@@ -87,6 +88,10 @@ export function createFakeServices(rootDirectory: string) {
     },
     DatePicker: FakeDatePicker,
     deviceLock: {
+      setScreenProtected: async (key, isProtected) => {
+        if (isProtected) device.screenProtectionKeys.add(key);
+        else device.screenProtectionKeys.delete(key);
+      },
       requestUnlock: async (promptMessage) => {
         device.unlockPrompts.push(promptMessage);
         return device.isUnlockAccepted;

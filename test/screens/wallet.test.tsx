@@ -9,6 +9,10 @@ import { renderApp } from '@test/render-app';
 import { openTestLogbook, writeAttachmentDraft, type TestContext } from '@test/test-logbook';
 import { flushUpdates, pressButton, pressControl, typeInto } from '@test/user-actions';
 
+jest.mock('expo-screen-capture', () => ({
+  allowScreenCaptureAsync: jest.fn(),
+  preventScreenCaptureAsync: jest.fn(),
+}));
 jest.mock('expo-local-authentication', () => ({
   SecurityLevel: { NONE: 0 },
   getEnrolledLevelAsync: jest.fn(),
@@ -203,5 +207,21 @@ describe('the Card lock', () => {
     await pickBackPhoto(3);
 
     expect(screen.getByText('This card is locked')).toBeOnTheScreen();
+  });
+});
+
+describe('screen protection', () => {
+  it('is on while a Card is open', async () => {
+    await openCard();
+
+    expect(context.services.device.screenProtectionKeys.size).toBe(1);
+  });
+
+  it('ends when the Card is closed', async () => {
+    await openCard();
+
+    await pressButton('Back');
+
+    expect(context.services.device.screenProtectionKeys.size).toBe(0);
   });
 });

@@ -16,7 +16,7 @@ export function MissingFilesCard({ fileNames, explanation }: MissingFilesCardPro
         {formatCount(fileNames.length, 'attachment is missing', 'attachments are missing')}
       </Text>
       <Text variant="caption">{explanation}</Text>
-      <Text variant="labelStrong">{fileNames.join('\n')}</Text>
+      <Text variant="label">{fileNames.join('\n')}</Text>
     </Card>
   );
 }

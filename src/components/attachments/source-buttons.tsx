@@ -33,7 +33,7 @@ export function SourceButtons({ onSelect }: { onSelect: (source: AttachmentSourc
           style={[styles.button, buttonStyle]}
         >
           <Icon name={icon} size={22} color="primary" />
-          <Text variant="labelStrong" color="primary">
+          <Text variant="label" color="primary">
             {label}
           </Text>
         </ScalePressable>

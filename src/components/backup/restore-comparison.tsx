@@ -62,7 +62,7 @@ export function RestoreComparison({ backupSummary, phoneSummary }: RestoreCompar
           <Text variant="label" color="textSecondary" style={phoneStyle}>
             This phone
           </Text>
-          <Text variant="labelStrong" color="primary" style={backupStyle}>
+          <Text variant="label" color="primary" style={backupStyle}>
             Backup
           </Text>
         </View>

@@ -35,7 +35,7 @@ export function ContactActions({ contact }: { contact: Contact }) {
           style={[styles.button, { backgroundColor: colors.primaryTint }]}
         >
           <Icon name={icon} size={22} color="primary" />
-          <Text variant="labelStrong" color="primary">
+          <Text variant="label" color="primary">
             {label}
           </Text>
         </ScalePressable>

@@ -12,8 +12,14 @@ import type { Coach } from '@/lib/records/coach';
 import type { Reading } from '@/lib/records/reading';
 import { getMeterUnit, type Meter } from '@/lib/units';
 
-/** The longest number that fits half of the hero at the display size. */
+/** From the largest down. Each fits two more characters into half of the hero. */
+const VALUE_VARIANTS = ['display', 'title', 'headline'] as const;
 const MAX_DISPLAY_LENGTH = 6;
+
+function getValueVariant(valueText: string, isCompact: boolean) {
+  const overflowStepCount = Math.ceil(Math.max(valueText.length - MAX_DISPLAY_LENGTH, 0) / 2);
+  return VALUE_VARIANTS[overflowStepCount + Number(isCompact)] ?? 'headline';
+}
 
 interface HeroReadingProps {
   coach: Coach;
@@ -43,11 +49,7 @@ export function HeroReading({ coach, meter, reading, isCompact, onUpdate }: Hero
           </Text>
         </View>
         <View style={styles.valueRow}>
-          <Text
-            variant={isCompact || valueText.length > MAX_DISPLAY_LENGTH ? 'title' : 'display'}
-            color="onHero"
-            style={styles.value}
-          >
+          <Text variant={getValueVariant(valueText, isCompact)} color="onHero" style={styles.value}>
             {valueText}
           </Text>
           {reading && <Text color="onHero">{unit}</Text>}
@@ -61,7 +63,7 @@ export function HeroReading({ coach, meter, reading, isCompact, onUpdate }: Hero
         onPress={onUpdate}
         style={[styles.button, isCompact && styles.compactButton]}
       >
-        <Text variant="labelStrong" color="onHero" isCentered>
+        <Text variant="label" color="onHero" isCentered>
           {updateLabel}
         </Text>
       </ScalePressable>

@@ -37,7 +37,7 @@ export function StatusCounts({ items }: { items: ScheduledItem[] }) {
               </Text>
               <Icon name={icon} color={tone} />
             </View>
-            <Text variant="labelStrong" color={tone}>
+            <Text variant="label" color={tone}>
               {label}
             </Text>
           </ScalePressable>

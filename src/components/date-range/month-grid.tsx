@@ -50,7 +50,7 @@ export function MonthGrid({ range, onSelect }: RangePickerProps) {
               onPress={() => onSelect(monthRange)}
               style={[styles.month, isSelected && { backgroundColor: colors.primary }]}
             >
-              <Text variant="labelStrong" color={isSelected ? 'onPrimary' : 'textPrimary'}>
+              <Text variant="label" color={isSelected ? 'onPrimary' : 'textPrimary'}>
                 {formatMonthAbbreviation(monthStart)}
               </Text>
             </ScalePressable>

@@ -27,7 +27,7 @@ export function NumberField<Values extends FieldValues, Output>({
 }: NumberFieldProps<Values, Output>) {
   const unitButton = unit && (
     <ScalePressable label={unit.label} onPress={unit.onPress} style={styles.unit}>
-      <Text variant="labelStrong" color="primary">
+      <Text variant="label" color="primary">
         {unit.text}
       </Text>
       <Icon name="chevron-down" size={14} color="primary" />

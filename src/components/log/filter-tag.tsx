@@ -19,7 +19,7 @@ export function FilterTag({ icon, text, onRemove }: FilterTagProps) {
     <ScalePressable label={`Remove filter ${text}`} onPress={onRemove} style={styles.target}>
       <View style={[styles.tag, { backgroundColor: colors.primaryTint }]}>
         <Icon name={icon} size={16} color="primary" />
-        <Text variant="labelStrong" color="primary">
+        <Text variant="label" color="primary">
           {text}
         </Text>
         <Icon name="close" size={16} color="primary" />

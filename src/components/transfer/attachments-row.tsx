@@ -29,7 +29,7 @@ export function AttachmentsRow({ files, selection }: AttachmentsRowProps) {
       subtitle: (
         <Text variant="caption" color="textSecondary">
           {description} ·{' '}
-          <Text variant="labelStrong" color="primary">
+          <Text variant="label" color="primary">
             Review
           </Text>
         </Text>

@@ -17,7 +17,7 @@ export function Badge({ label, tone = 'neutral', icon }: BadgeProps) {
   return (
     <View style={[styles.badge, { backgroundColor: colors[`${tone}Tint`] }]}>
       {icon && <Icon name={icon} size={14} color={tone} />}
-      <Text variant="labelStrong" color={tone} style={styles.label}>
+      <Text variant="label" color={tone} style={styles.label}>
         {label}
       </Text>
     </View>

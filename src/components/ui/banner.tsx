@@ -39,7 +39,7 @@ export function Banner({
             onPress={() => action.onPress()}
             style={styles.action}
           >
-            <Text variant="labelStrong" color={tone} style={styles.actionLabel}>
+            <Text variant="label" color={tone} style={styles.actionLabel}>
               {action.label}
             </Text>
             <Icon name="chevron-forward" size={14} color={tone} />

@@ -68,7 +68,7 @@ export function Button({
       {isLoading && <ActivityIndicator aria-hidden color={colors[content]} />}
       {icon && !isLoading && <Icon name={icon} size={isCompact ? 18 : 20} color={content} />}
       <Text
-        variant={isCompact ? 'labelStrong' : fullSizeTextVariant}
+        variant={isCompact ? 'label' : fullSizeTextVariant}
         color={content}
         isCentered
         style={styles.label}

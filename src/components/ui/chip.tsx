@@ -29,7 +29,7 @@ export function Chip({ label, icon, isSelected = false, onPress }: ChipProps) {
     >
       <View style={[styles.pill, pillColors]}>
         {icon && <Icon name={icon} size={16} color={contentColor} />}
-        <Text variant="labelStrong" color={contentColor} numberOfLines={1} style={styles.label}>
+        <Text variant="label" color={contentColor} numberOfLines={1} style={styles.label}>
           {label}
         </Text>
       </View>

@@ -51,7 +51,7 @@ export function RowContent({
           <View style={styles.values}>
             {value !== undefined && (
               <Text
-                variant={valueTone ? 'labelStrong' : 'bodyStrong'}
+                variant={valueTone ? 'label' : 'bodyStrong'}
                 color={valueTone}
                 isTabular={!valueTone}
               >

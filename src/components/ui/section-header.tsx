@@ -29,7 +29,7 @@ export function SectionHeader({ title, detail, action }: SectionHeaderProps) {
       )}
       {action && (
         <ScalePressable label={action.label} onPress={action.onPress} style={styles.action}>
-          <Text variant="labelStrong" color="primary">
+          <Text variant="label" color="primary">
             {action.label}
           </Text>
         </ScalePressable>

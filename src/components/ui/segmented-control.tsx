@@ -39,11 +39,7 @@ export function SegmentedControl<Value>({
             style={styles.target}
           >
             <View style={[styles.segment, isSelected && selectedStyle]}>
-              <Text
-                variant="labelStrong"
-                color={isSelected ? 'primary' : 'textSecondary'}
-                isCentered
-              >
+              <Text variant="label" color={isSelected ? 'primary' : 'textSecondary'} isCentered>
                 {option.label}
               </Text>
             </View>

@@ -54,7 +54,7 @@ export function WalletCard({ item, isRevealed = false, isLarge = false }: Wallet
         </View>
       )}
       <View style={styles.footer}>
-        <Text variant="labelStrong" color="onHero" style={styles.footerText}>
+        <Text variant="label" color="onHero" style={styles.footerText}>
           {text}
         </Text>
         {badge && <Badge {...badge} />}

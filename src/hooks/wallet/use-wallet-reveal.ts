@@ -6,6 +6,8 @@ import { useForegroundChange, useIsForeground } from '@/hooks/use-app-state';
 import { requiresUnlock, type WalletItem } from '@/lib/records/wallet-item';
 import { useWalletRevealStore } from '@/stores/wallet-reveal';
 
+import { useScreenProtection } from './use-screen-protection';
+
 /** The phone can be left with a picker open, so its exemption from the lock expires. */
 const PICKER_TIMEOUT_MS = 2 * 60_000;
 
@@ -26,6 +28,7 @@ export function useWalletReveal(item: WalletItem) {
   const pickerDeadlineRef = useRef(Infinity);
   const isPromptOpenRef = useRef(false);
 
+  useScreenProtection(requiresUnlock(item));
   useEffect(() => concealItem, []);
 
   useForegroundChange((hasReturned) => {

@@ -1,4 +1,6 @@
 import { authenticateAsync, getEnrolledLevelAsync, SecurityLevel } from 'expo-local-authentication';
+import { allowScreenCaptureAsync, preventScreenCaptureAsync } from 'expo-screen-capture';
+import { Platform } from 'react-native';
 
 import type { DeviceLock } from '@/services/types';
 
@@ -9,5 +11,11 @@ export const deviceLock: DeviceLock = {
     if ((await getEnrolledLevelAsync()) === SecurityLevel.NONE) return true;
     const { success } = await authenticateAsync({ promptMessage });
     return success;
+  },
+  setScreenProtected: async (key, isProtected) => {
+    // Android takes its app switcher snapshot before the app can redraw. iOS reports `inactive`
+    // first, and the screen conceals itself.
+    if (Platform.OS !== 'android') return;
+    await (isProtected ? preventScreenCaptureAsync(key) : allowScreenCaptureAsync(key));
   },
 };

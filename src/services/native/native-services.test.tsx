@@ -35,6 +35,7 @@ jest.mock('expo-localization', () => ({
   getLocales: () => [{ languageTag: 'en-US' }],
 }));
 jest.mock('expo-notifications', () => ({ setNotificationHandler: jest.fn() }));
+jest.mock('expo-screen-capture', () => ({}));
 jest.mock('expo-splash-screen', () => ({ preventAutoHideAsync: jest.fn() }));
 jest.mock('expo-sqlite', () => ({}));
 

@@ -1,6 +1,8 @@
 /** The cryptography and device lock adapters. */
 import * as Crypto from 'expo-crypto';
 import { authenticateAsync, getEnrolledLevelAsync } from 'expo-local-authentication';
+import { allowScreenCaptureAsync, preventScreenCaptureAsync } from 'expo-screen-capture';
+import { Platform } from 'react-native';
 
 import { cryptography } from './cryptography';
 import { deviceLock } from './device-lock';
@@ -13,6 +15,10 @@ jest.mock('expo-crypto', () => ({
   aesEncryptAsync: jest.fn(),
   digest: jest.fn(),
   getRandomValues: (bytes: Uint8Array) => bytes.fill(7),
+}));
+jest.mock('expo-screen-capture', () => ({
+  allowScreenCaptureAsync: jest.fn(),
+  preventScreenCaptureAsync: jest.fn(),
 }));
 jest.mock('expo-local-authentication', () => ({
   SecurityLevel: { NONE: 0 },
@@ -83,6 +89,16 @@ describe('deviceLock', () => {
 
   it('stays locked after a cancelled prompt', async () => {
     expect(await deviceLock.requestUnlock('Show card')).toBe(false);
+  });
+
+  it.each([
+    [true, preventScreenCaptureAsync],
+    [false, allowScreenCaptureAsync],
+  ])('applies isProtected=%s on Android only', async (isProtected, libraryFunction) => {
+    await deviceLock.setScreenProtected('card', isProtected);
+    expect(jest.mocked(libraryFunction).mock.calls).toEqual(
+      Platform.select({ android: [['card']], ios: [] }),
+    );
   });
 
   it('leaves the passcode fallback enabled', async () => {

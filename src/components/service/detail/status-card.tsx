@@ -33,7 +33,7 @@ export function StatusCard({ detail }: { detail: ServiceDetail }) {
     <Card tone={tone} style={styles.card}>
       <View style={styles.status}>
         <Icon name={icon} size={16} color={tone} />
-        <Text variant="labelStrong" color={tone} style={styles.statusLabel}>
+        <Text variant="label" color={tone} style={styles.statusLabel}>
           {baseline.isEstimated ? `${label} · Estimated` : label}
         </Text>
       </View>

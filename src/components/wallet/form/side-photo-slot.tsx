@@ -36,7 +36,7 @@ export function SidePhotoSlot({ side, photo, onPress }: SidePhotoSlotProps) {
           <Icon name="camera" size={26} color="primary" />
         </View>
       )}
-      <Text variant="labelStrong" color="primary" isCentered>
+      <Text variant="label" color="primary" isCentered>
         {CARD_SIDE_LABELS[side]}
       </Text>
     </ScalePressable>

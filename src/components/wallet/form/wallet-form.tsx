@@ -6,6 +6,7 @@ import { leaveDeletedRecord } from '@/components/nav/leave-deleted-record';
 import { useOfferNotifications } from '@/hooks/notifications/use-offer-notifications';
 import { useIsForeground } from '@/hooks/use-app-state';
 import { useZodForm } from '@/hooks/use-zod-form';
+import { useScreenProtection } from '@/hooks/wallet/use-screen-protection';
 import { useSidePhotos } from '@/hooks/wallet/use-side-photos';
 import { useDeleteWalletItem, useSaveWalletItem } from '@/hooks/wallet/use-wallet-items';
 import type { WalletItem } from '@/lib/records/wallet-item';
@@ -36,6 +37,7 @@ export function WalletForm({ item, isLocked = false }: WalletFormProps) {
   const saveWalletItem = useSaveWalletItem();
   const deleteWalletItem = useDeleteWalletItem();
   const offerNotifications = useOfferNotifications();
+  useScreenProtection(true);
 
   async function saveItem({ photos, ...fields }: WalletFormOutput) {
     await saveWalletItem({ id: item?.id, fields, photos });
