@@ -1,9 +1,9 @@
 import { MAX_NAME_LENGTH } from '@/constants/limits';
 
+import { foldText } from '../contacts/contact-name';
 import { EMAIL_PATTERN, WEBSITE_PATTERN } from './card-links';
 import { PHONE_PATTERN } from './card-phone';
 import { JOB_TITLE_WORDS } from './card-vocabulary';
-import { foldText } from '../contacts/contact-name';
 
 /** Bounds the work on a photo of something else, such as a page of text. */
 const MAX_LINE_COUNT = 60;

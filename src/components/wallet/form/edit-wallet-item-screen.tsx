@@ -2,8 +2,8 @@ import { PendingScreen } from '@/components/ui/pending-screen';
 import { useInitialRecord } from '@/hooks/logbook/use-initial-record';
 import { useWalletItem } from '@/hooks/wallet/use-wallet-items';
 
-import { LockableWalletForm } from './lockable-wallet-form';
 import { MissingWalletItemScreen } from '../missing-wallet-item-screen';
+import { LockableWalletForm } from './lockable-wallet-form';
 
 export function EditWalletItemScreen({ id }: { id: string }) {
   const query = useWalletItem(id);
