@@ -1,11 +1,11 @@
-import { toCalendarDate } from '@/lib/calendar-date';
 import { analyzeSource, type ImportPreferences } from '@/lib/csv-import/analyze/analyze-source';
 import type { ImportTarget } from '@/lib/csv-import/convert/convert-row';
 import { convertRows } from '@/lib/csv-import/convert/convert-rows';
 import { summarizeRows } from '@/lib/csv-import/convert/summarize-rows';
 import { readImportSource } from '@/lib/csv-import/read/read-import-source';
 import type { ImportChoices } from '@/lib/csv-import/types';
-import { createLongTask } from '@/lib/long-task';
+import { toCalendarDate } from '@/lib/dates/calendar-date';
+import { createLongTask } from '@/lib/tasks/long-task';
 import { UserFacingError } from '@/lib/user-facing-error';
 
 const PREFERENCES: ImportPreferences = {

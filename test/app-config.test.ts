@@ -7,8 +7,8 @@ import type { AndroidManifest, ExportedConfig, InfoPlist } from 'expo/config-plu
 
 import { darkTheme, lightTheme } from '@/constants/theme';
 
-import { createTestServices } from './test-services';
 import withOfflineReleaseManifest from '../plugins/with-offline-release-manifest';
+import { createTestServices } from './test-services';
 
 const PROJECT_ROOT = path.join(__dirname, '..');
 

@@ -1,8 +1,8 @@
 import { useEffect, useRef, useState } from 'react';
 
-import { Toolbar } from './toolbar';
 import type { DeviceState } from '../device/device-state';
 import { deviceStore } from '../device/device-store';
+import { Toolbar } from './toolbar';
 
 const URL_SYNC_INTERVAL_MS = 200;
 

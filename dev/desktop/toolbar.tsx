@@ -1,9 +1,9 @@
 import { useStore } from 'zustand';
 
-import { NotificationList } from './notification-list';
 import type { DeviceState } from '../device/device-state';
 import { deviceStore } from '../device/device-store';
 import { PermissionControls } from '../system-ui/permission-controls';
+import { NotificationList } from './notification-list';
 
 const LARGE_FONT_SCALE = 2;
 

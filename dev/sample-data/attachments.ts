@@ -1,14 +1,14 @@
-import { listLogEntries } from '@/db/repos/log-entries';
+import { listLogEntries } from '@/db/repos/entries/log-entries';
 import { getAttachmentPath, JPEG_MIME, PDF_MIME } from '@/lib/attachments/file-type';
-import { formatDate } from '@/lib/date-format';
+import { formatDate } from '@/lib/format/date-format';
 import type { AttachmentDraft } from '@/lib/records/attachment';
 import type { LogEntry } from '@/lib/records/log-entry';
 import { addCoachDocument } from '@/operations/attachments/coach-documents';
 import type { OperationContext } from '@/operations/context';
 import { saveLogEntry } from '@/operations/entries/save-log-entry';
 
-import type { SampleCoach } from './sample-coach';
 import { drawDocumentPhoto } from '../services/document-photo';
+import type { SampleCoach } from './sample-coach';
 
 async function writeDraft(
   { services }: OperationContext,

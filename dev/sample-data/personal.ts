@@ -1,4 +1,4 @@
-import { addDays } from '@/lib/calendar-date';
+import { addDays } from '@/lib/dates/calendar-date';
 import type { AttachmentDraft } from '@/lib/records/attachment';
 import type { ContactFields } from '@/lib/records/contact';
 import type { WalletItemFields } from '@/lib/records/wallet-item';

@@ -1,4 +1,4 @@
-import { addDays, type CalendarDate } from '@/lib/calendar-date';
+import { addDays, type CalendarDate } from '@/lib/dates/calendar-date';
 import { roundReading } from '@/lib/decimal';
 import {
   createBlankEntryFields,

@@ -1,5 +1,10 @@
 import type { DeviceLock, Links, Region, Services } from '@/services/types';
 
+import { version } from '../../package.json';
+import { deviceStore, getNow } from '../device/device-store';
+import { DatePicker } from '../system-ui/date-picker';
+import { PermissionControls } from '../system-ui/permission-controls';
+import { showPrompt } from '../system-ui/prompt-store';
 import { camera } from './camera';
 import { cryptography } from './cryptography';
 import { database } from './database';
@@ -10,11 +15,6 @@ import { notifier } from './notifier';
 import { pickers } from './pickers';
 import { printer, sharing } from './sharing';
 import { textRecognizer } from './text-recognizer';
-import { version } from '../../package.json';
-import { deviceStore, getNow } from '../device/device-store';
-import { DatePicker } from '../system-ui/date-picker';
-import { PermissionControls } from '../system-ui/permission-controls';
-import { showPrompt } from '../system-ui/prompt-store';
 
 /** Browsers do not report the region's currency. */
 const CURRENCIES_BY_COUNTRY: Record<string, string> = {

@@ -4,10 +4,10 @@ import { useStore } from 'zustand';
 
 import type { Camera, CameraViewProps } from '@/services/types';
 
+import { deviceStore, getNow } from '../device/device-store';
 import { drawDocumentPhoto } from './document-photo';
 import { writeJpeg } from './image-encoder';
 import { createPermissionGate } from './permissions';
-import { deviceStore, getNow } from '../device/device-store';
 
 function drawDefaultScene(): string {
   const lines = [

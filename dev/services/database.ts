@@ -1,9 +1,9 @@
 /** The client of dev/public/sqlite-worker.mjs. */
 import type { DatabaseDriver, SqlConnection, StoragePath } from '@/services/types';
 
-import { files } from './files';
 import { INJECTED_FAULT_MESSAGE } from '../device/device-state';
 import { deviceStore } from '../device/device-store';
+import { files } from './files';
 
 interface WorkerResponse {
   requestId: number;

@@ -1,8 +1,8 @@
 import type { Notifier } from '@/services/types';
 
-import { createPermissionGate } from './permissions';
 import type { RecordedNotification } from '../device/device-state';
 import { deviceStore, getNow } from '../device/device-store';
+import { createPermissionGate } from './permissions';
 
 const DELIVERY_INTERVAL_MS = 1000;
 

@@ -1,7 +1,7 @@
 import type { PickedFile, Pickers } from '@/services/types';
 
-import { writeTemporaryBlob } from './files';
 import { deviceStore } from '../device/device-store';
+import { writeTemporaryBlob } from './files';
 
 async function copyPickedFile(file: File): Promise<PickedFile> {
   const blob = new Blob([await file.arrayBuffer()]);

@@ -4,13 +4,13 @@ import type { Locator, Page } from '@playwright/test';
 
 import type { PermissionStatus } from '@/services/types';
 
-import { captureScreen } from './capture-screen';
 import {
   DEVICE_STORAGE_KEY,
   type DeviceState,
   type PermissionName,
 } from '../../dev/device/device-state';
 import type { DocumentKind } from '../../dev/device/test-api';
+import { captureScreen } from './capture-screen';
 
 const LAUNCH_TIMEOUT_MS = 90_000;
 

@@ -2,8 +2,8 @@ import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
 import { DocumentsScreen } from '@/components/documents/documents-screen';
-import { useCoaches } from '@/hooks/use-coaches';
-import { useSelectedCoach } from '@/hooks/use-selected-coach';
+import { useCoaches } from '@/hooks/coaches/use-coaches';
+import { useSelectedCoach } from '@/hooks/coaches/use-selected-coach';
 
 export default function DocumentsRoute() {
   // A tapped notification can select another coach while this screen is open.

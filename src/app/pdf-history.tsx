@@ -1,7 +1,7 @@
 import { Redirect } from 'expo-router';
 
 import { PdfHistoryScreen } from '@/components/pdf-history/pdf-history-screen';
-import { useSelectedCoach } from '@/hooks/use-selected-coach';
+import { useSelectedCoach } from '@/hooks/coaches/use-selected-coach';
 
 export default function PdfHistoryRoute() {
   const coach = useSelectedCoach();

@@ -1,7 +1,7 @@
 import { Redirect } from 'expo-router';
 
 import { ReadingHistoryScreen } from '@/components/readings/reading-history-screen';
-import { useSelectedCoach } from '@/hooks/use-selected-coach';
+import { useSelectedCoach } from '@/hooks/coaches/use-selected-coach';
 
 export default function ReadingsRoute() {
   const coach = useSelectedCoach();

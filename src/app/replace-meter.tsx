@@ -2,7 +2,7 @@ import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
 import { ReplaceMeterScreen } from '@/components/readings/replace-meter-screen';
-import { useSelectedCoach } from '@/hooks/use-selected-coach';
+import { useSelectedCoach } from '@/hooks/coaches/use-selected-coach';
 import { METERS } from '@/lib/units';
 
 export default function ReplaceMeterRoute() {

@@ -1,4 +1,4 @@
-import { createTaskQueue } from '@/lib/task-queue';
+import { createTaskQueue } from '@/lib/tasks/task-queue';
 import type { SqlConnection, SqlValue, StoragePath } from '@/services/types';
 
 /** What repositories run SQL on: the database itself, or an open transaction. */

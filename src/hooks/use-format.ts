@@ -1,6 +1,6 @@
 import { useServices } from '@/context/services';
+import { formatCount, formatNumber } from '@/lib/format/number-format';
 import { formatMoney, formatTotals, type Money } from '@/lib/money';
-import { formatCount, formatNumber } from '@/lib/number-format';
 import { formatReading, type DistanceUnit, type Meter } from '@/lib/units';
 
 /** The number formats, bound to the phone's locale. */

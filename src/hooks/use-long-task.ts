@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 
-import { createLongTask, TaskCancelledError, type LongTask } from '@/lib/long-task';
+import { createLongTask, TaskCancelledError, type LongTask } from '@/lib/tasks/long-task';
 
 /** Runs one long task at a time, and holds what a `ProgressSheet` shows. Unmounting cancels it. */
 export function useLongTask() {

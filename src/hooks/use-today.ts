@@ -1,4 +1,4 @@
-import type { CalendarDate } from '@/lib/calendar-date';
+import type { CalendarDate } from '@/lib/dates/calendar-date';
 import { useTodayStore } from '@/stores/today';
 
 export function useToday(): CalendarDate {

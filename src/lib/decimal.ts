@@ -1,4 +1,4 @@
-import { getDecimalSeparator } from './number-format';
+import { getDecimalSeparator } from './format/number-format';
 
 /** An optional sign and currency symbol around digits and separators. */
 const NUMBER_PATTERN = /^([-−]?)\s*(?:[A-Z]{0,2}[$€£¥₹₩])?\s*([-−]?)([\d.,'’\s]+)[$€£¥₹₩]?$/;

@@ -1,5 +1,5 @@
 /** Fuel economy from full tank to full tank. docs/guide/reports.md states the rules. */
-import { compareDates, type CalendarDate } from './calendar-date';
+import { compareDates, type CalendarDate } from './dates/calendar-date';
 import { roundReading } from './decimal';
 import type { FuelKind } from './records/log-entry';
 import { convertVolume, type VolumeUnit } from './units';

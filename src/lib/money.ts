@@ -1,7 +1,7 @@
 import { CURRENCY_EXPONENTS } from '@/constants/currency-exponents';
 
 import { scaleToInteger } from './decimal';
-import { getNumberFormat } from './number-format';
+import { getNumberFormat } from './format/number-format';
 
 export interface Money {
   costMinor: number;

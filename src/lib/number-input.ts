@@ -1,6 +1,6 @@
 /** Converts between the text of a number field and the numbers of the record schemas. */
 import { hasAtMostDecimals, parseDecimal, scaleToInteger } from './decimal';
-import { formatNumber } from './number-format';
+import { formatNumber } from './format/number-format';
 
 const MAX_DECIMAL_COUNT = 3;
 

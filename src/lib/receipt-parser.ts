@@ -1,6 +1,6 @@
 import { MAX_COST_MINOR } from '@/constants/limits';
 
-import type { CalendarDate } from './calendar-date';
+import type { CalendarDate } from './dates/calendar-date';
 import { getCurrencyExponent } from './money';
 import { listLabelledAmounts } from './receipts/labelled-amounts';
 import { findReceiptDate } from './receipts/receipt-date';

@@ -1,4 +1,4 @@
-import { addMonths, countDaysBetween, type CalendarDate } from './calendar-date';
+import { addMonths, countDaysBetween, type CalendarDate } from './dates/calendar-date';
 import { roundReading } from './decimal';
 import type { Meter } from './units';
 

@@ -1,5 +1,5 @@
 import { roundReading } from './decimal';
-import { formatNumber } from './number-format';
+import { formatNumber } from './format/number-format';
 
 export const DISTANCE_UNITS = ['mi', 'km'] as const;
 export type DistanceUnit = (typeof DISTANCE_UNITS)[number];

@@ -1,7 +1,7 @@
 import type { Database } from '@/db/database';
-import type { CalendarDate } from '@/lib/calendar-date';
-import { toSystemDate } from '@/lib/system-date';
-import type { TaskQueue } from '@/lib/task-queue';
+import type { CalendarDate } from '@/lib/dates/calendar-date';
+import { toSystemDate } from '@/lib/dates/system-date';
+import type { TaskQueue } from '@/lib/tasks/task-queue';
 import type { Services } from '@/services/types';
 
 /** The first argument of every operation. `openLogbook` creates one for each launch. */

@@ -1,6 +1,6 @@
 import type { SqlExecutor } from '@/db/database';
-import { sumEntryCosts } from '@/db/repos/log-entries';
-import { getMonthRange, type CalendarDate, type DateRange } from '@/lib/calendar-date';
+import { sumEntryCosts } from '@/db/repos/entries/log-entries';
+import { getMonthRange, type CalendarDate, type DateRange } from '@/lib/dates/calendar-date';
 import type { Money } from '@/lib/money';
 import type { Coach } from '@/lib/records/coach';
 import type { ServiceSchedule } from '@/lib/service/schedule';

@@ -1,7 +1,7 @@
 import { openDatabase } from '@/db/open-database';
 import { findSettings, upsertSettings } from '@/db/repos/settings';
-import { getDefaultSettings } from '@/lib/default-settings';
-import { createTaskQueue } from '@/lib/task-queue';
+import { getDefaultSettings } from '@/lib/settings/default-settings';
+import { createTaskQueue } from '@/lib/tasks/task-queue';
 import type { Services } from '@/services/types';
 
 import type { OperationContext } from './context';

@@ -1,8 +1,8 @@
-import { countIndivisibleCosts } from '@/db/repos/currency-relabel';
-import { countEntriesInCurrency } from '@/db/repos/log-entries';
+import { countIndivisibleCosts } from '@/db/repos/entries/currency-relabel';
+import { countEntriesInCurrency } from '@/db/repos/entries/log-entries';
 import { getSettings } from '@/db/repos/settings';
-import type { CurrencyChange } from '@/lib/currency-change';
 import { getCurrencyExponent } from '@/lib/money';
+import type { CurrencyChange } from '@/lib/settings/currency-change';
 
 import type { OperationContext } from './context';
 

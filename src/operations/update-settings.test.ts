@@ -1,4 +1,4 @@
-import { findLogEntry } from '@/db/repos/log-entries';
+import { findLogEntry } from '@/db/repos/entries/log-entries';
 import { getSettings } from '@/db/repos/settings';
 import { buildFuelEntry } from '@test/builders';
 import { addCoach, addEntry, openTestLogbook } from '@test/test-logbook';

@@ -1,6 +1,6 @@
 import { MAX_COST_MINOR } from '@/constants/limits';
 import type { SqlExecutor } from '@/db/database';
-import { getHighestCostMinor, relabelEntryCurrency } from '@/db/repos/log-entries';
+import { getHighestCostMinor, relabelEntryCurrency } from '@/db/repos/entries/log-entries';
 import { getSettings, upsertSettings } from '@/db/repos/settings';
 import { getCurrencyExponent } from '@/lib/money';
 import type { Settings } from '@/lib/records/settings';

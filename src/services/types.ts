@@ -2,7 +2,7 @@
 import type { ComponentType, Ref } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
-import type { CalendarDate } from '@/lib/calendar-date';
+import type { CalendarDate } from '@/lib/dates/calendar-date';
 
 import type { DatabaseDriver, FileStorage, FlagStore, StoragePath } from './storage-types';
 

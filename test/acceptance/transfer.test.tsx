@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { getLogbookSummary } from '@/db/repos/backup';
+import { getLogbookSummary } from '@/db/repos/archive/backup';
 import { listCoaches } from '@/db/repos/coaches';
-import { listLogEntries } from '@/db/repos/log-entries';
+import { listLogEntries } from '@/db/repos/entries/log-entries';
 import { ENTRY_TYPES } from '@/lib/records/log-entry';
 import { queuePickedFile, readStoredFile } from '@test/archive/archive-actions';
 import { dumpLogbook, openFilledLogbook } from '@test/archive/logbook-fixture';

@@ -1,5 +1,5 @@
 /** Creates and opens archives as bytes, the form in which they travel between two phones. */
-import { createLongTask } from '@/lib/long-task';
+import { createLongTask } from '@/lib/tasks/long-task';
 import {
   DEFAULT_TRANSFER_SELECTION,
   OPTIONAL_ENTRY_TYPES,

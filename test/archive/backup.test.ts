@@ -1,10 +1,10 @@
 import { unzipSync } from 'fflate';
 
 import { MIGRATIONS } from '@/db/migrations';
-import { listAllAttachments } from '@/db/repos/backup';
+import { listAllAttachments } from '@/db/repos/archive/backup';
 import { PasswordError } from '@/lib/backup/backup-password';
 import { RECORD_TABLES } from '@/lib/backup/record-tables';
-import { createLongTask } from '@/lib/long-task';
+import { createLongTask } from '@/lib/tasks/long-task';
 import { getBackupStatus } from '@/operations/backup/backup-status';
 import { createBackup } from '@/operations/backup/create-backup';
 import { inspectBackup } from '@/operations/backup/inspect-backup';

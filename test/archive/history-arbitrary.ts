@@ -2,9 +2,9 @@
 import fc from 'fast-check';
 
 import { getCoach } from '@/db/repos/coaches';
-import { findLogEntry } from '@/db/repos/log-entries';
-import { listMeterEvents } from '@/db/repos/readings';
-import { addDays } from '@/lib/calendar-date';
+import { findLogEntry } from '@/db/repos/entries/log-entries';
+import { listMeterEvents } from '@/db/repos/readings/readings';
+import { addDays } from '@/lib/dates/calendar-date';
 import { ENTRY_TYPES } from '@/lib/records/log-entry';
 import { DISTANCE_UNITS, METERS } from '@/lib/units';
 import { saveCoach } from '@/operations/coaches/save-coach';

@@ -1,6 +1,6 @@
 import fs from 'node:fs';
 
-import { createLongTask, TaskCancelledError } from '@/lib/long-task';
+import { createLongTask, TaskCancelledError } from '@/lib/tasks/long-task';
 import { removeStaleFiles } from '@/operations/attachments/remove-stale-files';
 import { createBackup } from '@/operations/backup/create-backup';
 import type { OperationContext } from '@/operations/context';

@@ -1,6 +1,6 @@
-import { insertAttachments } from '@/db/repos/attachments';
-import { listAllAttachments } from '@/db/repos/backup';
-import { countMatches } from '@/db/repos/search';
+import { listAllAttachments } from '@/db/repos/archive/backup';
+import { insertAttachments } from '@/db/repos/attachments/attachments';
+import { countMatches } from '@/db/repos/search/search';
 import { insertRows } from '@/db/rows';
 import { RECORD_TABLES } from '@/lib/backup/record-tables';
 import type { AttachmentDraft, AttachmentParent } from '@/lib/records/attachment';

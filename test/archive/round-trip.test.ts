@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
-import { listLogEntries } from '@/db/repos/log-entries';
-import { listReadingsOfEntry } from '@/db/repos/readings';
+import { listLogEntries } from '@/db/repos/entries/log-entries';
+import { listReadingsOfEntry } from '@/db/repos/readings/readings';
 import type { EntryType } from '@/lib/records/log-entry';
 import { OPTIONAL_ENTRY_TYPES } from '@/lib/transfer/transfer-selection';
 import type { OperationContext } from '@/operations/context';

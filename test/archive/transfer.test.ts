@@ -1,10 +1,10 @@
 import { strFromU8, unzipSync, zipSync } from 'fflate';
 
-import { listCoachAttachments } from '@/db/repos/attachments';
+import { listCoachAttachments } from '@/db/repos/attachments/attachments';
 import { listCoaches } from '@/db/repos/coaches';
-import { listLogEntries } from '@/db/repos/log-entries';
-import { listMeterReadings } from '@/db/repos/readings';
-import { createLongTask } from '@/lib/long-task';
+import { listLogEntries } from '@/db/repos/entries/log-entries';
+import { listMeterReadings } from '@/db/repos/readings/readings';
+import { createLongTask } from '@/lib/tasks/long-task';
 import type { TransferData, TransferManifest } from '@/lib/transfer/transfer-format';
 import { DEFAULT_TRANSFER_SELECTION } from '@/lib/transfer/transfer-selection';
 import { replaceMeter } from '@/operations/readings/replace-meter';

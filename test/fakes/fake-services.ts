@@ -5,7 +5,7 @@ import { pathToFileURL } from 'node:url';
 
 import { useEffect } from 'react';
 
-import type { CalendarDate } from '@/lib/calendar-date';
+import type { CalendarDate } from '@/lib/dates/calendar-date';
 import type { DatePickerProps, FlagStore, PickedFile, Services } from '@/services/types';
 
 import { FakeCamera } from './fake-camera';

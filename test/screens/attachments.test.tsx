@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { listCoachAttachments } from '@/db/repos/attachments';
-import { listLogEntries } from '@/db/repos/log-entries';
+import { listCoachAttachments } from '@/db/repos/attachments/attachments';
+import { listLogEntries } from '@/db/repos/entries/log-entries';
 import { addCoachDocument } from '@/operations/attachments/coach-documents';
 import { useSelectedCoachStore } from '@/stores/selected-coach';
 import { createPickedFile, createPickedPdf, createPickedPhoto } from '@test/picked-files';

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
-import { listLogEntries } from '@/db/repos/log-entries';
+import { listLogEntries } from '@/db/repos/entries/log-entries';
 import { useSelectedCoachStore } from '@/stores/selected-coach';
 import { DRIVVO_CSV, FUELIO_CSV, LUBELOGGER_SERVICE_CSV } from '@test/csv-fixtures';
 import { renderApp } from '@test/render-app';

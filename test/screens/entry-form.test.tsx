@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { findLogEntry, listLogEntries } from '@/db/repos/log-entries';
-import { deleteServiceItem } from '@/db/repos/service-items';
+import { findLogEntry, listLogEntries } from '@/db/repos/entries/log-entries';
+import { deleteServiceItem } from '@/db/repos/service/service-items';
 import { buildCompletion, buildEntry, buildFuelEntry } from '@test/builders';
 import { buildPhotoBytes } from '@test/fakes/fake-images';
 import { renderApp } from '@test/render-app';

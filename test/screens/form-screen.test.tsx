@@ -8,7 +8,7 @@ import { FormScreen } from '@/components/forms/form-screen';
 import { NumberField } from '@/components/forms/number-field';
 import { TextField } from '@/components/forms/text-field';
 import { Button } from '@/components/ui/button';
-import { useZodForm } from '@/hooks/use-zod-form';
+import { useZodForm } from '@/hooks/forms/use-zod-form';
 import { parseNumberInput } from '@/lib/number-input';
 import { dateField, nameField, readingField } from '@/lib/records/fields';
 import { UserFacingError } from '@/lib/user-facing-error';

@@ -1,5 +1,5 @@
 import { DashboardScreen } from '@/components/dashboard/dashboard-screen';
-import { useSelectedCoach } from '@/hooks/use-selected-coach';
+import { useSelectedCoach } from '@/hooks/coaches/use-selected-coach';
 
 export default function DashboardRoute() {
   const coach = useSelectedCoach();

@@ -1,5 +1,5 @@
 import { LogScreen } from '@/components/log/log-screen';
-import { useSelectedCoach } from '@/hooks/use-selected-coach';
+import { useSelectedCoach } from '@/hooks/coaches/use-selected-coach';
 
 export default function LogRoute() {
   const coach = useSelectedCoach();

@@ -1,5 +1,5 @@
 import { MoreScreen } from '@/components/more/more-screen';
-import { useSelectedCoach } from '@/hooks/use-selected-coach';
+import { useSelectedCoach } from '@/hooks/coaches/use-selected-coach';
 
 export default function MoreRoute() {
   const coach = useSelectedCoach();

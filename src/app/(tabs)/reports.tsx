@@ -1,5 +1,5 @@
 import { ReportsScreen } from '@/components/reports/reports-screen';
-import { useSelectedCoach } from '@/hooks/use-selected-coach';
+import { useSelectedCoach } from '@/hooks/coaches/use-selected-coach';
 
 export default function ReportsRoute() {
   const coach = useSelectedCoach();

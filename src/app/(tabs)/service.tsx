@@ -1,5 +1,5 @@
 import { ServiceListScreen } from '@/components/service/service-list-screen';
-import { useSelectedCoach } from '@/hooks/use-selected-coach';
+import { useSelectedCoach } from '@/hooks/coaches/use-selected-coach';
 
 export default function ServiceRoute() {
   const coach = useSelectedCoach();

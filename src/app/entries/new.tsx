@@ -2,7 +2,7 @@ import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
 import { NewEntryScreen } from '@/components/entries/new-entry-screen';
-import { useSelectedCoach } from '@/hooks/use-selected-coach';
+import { useSelectedCoach } from '@/hooks/coaches/use-selected-coach';
 import { ENTRY_TYPES } from '@/lib/records/log-entry';
 
 export default function NewEntryRoute() {

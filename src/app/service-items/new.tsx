@@ -1,7 +1,7 @@
 import { Redirect } from 'expo-router';
 
 import { NewItemScreen } from '@/components/service/form/new-item-screen';
-import { useSelectedCoach } from '@/hooks/use-selected-coach';
+import { useSelectedCoach } from '@/hooks/coaches/use-selected-coach';
 
 export default function NewServiceItemRoute() {
   const coach = useSelectedCoach();

@@ -1,7 +1,7 @@
 import { Redirect } from 'expo-router';
 
 import { StarterScreen } from '@/components/service/starter/starter-screen';
-import { useSelectedCoach } from '@/hooks/use-selected-coach';
+import { useSelectedCoach } from '@/hooks/coaches/use-selected-coach';
 
 export default function StarterScheduleRoute() {
   const coach = useSelectedCoach();

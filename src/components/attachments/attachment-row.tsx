@@ -7,9 +7,9 @@ import { Sheet } from '@/components/ui/sheet';
 import { sizes } from '@/constants/theme';
 import { useAttachmentActions } from '@/hooks/attachments/use-attachment-actions';
 import { useFormat } from '@/hooks/use-format';
-import { formatByteSize } from '@/lib/byte-size';
-import { toCalendarDate } from '@/lib/calendar-date';
-import { formatDate } from '@/lib/date-format';
+import { toCalendarDate } from '@/lib/dates/calendar-date';
+import { formatByteSize } from '@/lib/format/byte-size';
+import { formatDate } from '@/lib/format/date-format';
 import { isImage, type AttachmentDraft } from '@/lib/records/attachment';
 
 import { AttachmentThumbnail } from './attachment-thumbnail';

@@ -4,7 +4,7 @@ import { Overlay } from '@/components/overlay/overlay';
 import { Sheet } from '@/components/ui/sheet';
 import { useServices } from '@/context/services';
 import { useAttachmentActions } from '@/hooks/attachments/use-attachment-actions';
-import { formatByteSize } from '@/lib/byte-size';
+import { formatByteSize } from '@/lib/format/byte-size';
 import type { AttachmentDraft } from '@/lib/records/attachment';
 
 import { MediaButton } from './fullscreen/media-button';

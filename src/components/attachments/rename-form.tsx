@@ -3,8 +3,8 @@ import { z } from 'zod';
 import { TextField } from '@/components/forms/text-field';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
-import { useFormSubmit } from '@/hooks/use-form-submit';
-import { useZodForm } from '@/hooks/use-zod-form';
+import { useFormSubmit } from '@/hooks/forms/use-form-submit';
+import { useZodForm } from '@/hooks/forms/use-zod-form';
 import { baseNameField, getBaseName, toAttachmentName } from '@/lib/attachments/attachment-name';
 import type { AttachmentDraft } from '@/lib/records/attachment';
 

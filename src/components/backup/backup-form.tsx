@@ -13,12 +13,12 @@ import { Screen } from '@/components/ui/screen';
 import { SectionHeader } from '@/components/ui/section-header';
 import { useBackupExport } from '@/hooks/backup/use-backup-export';
 import { useLastBackupDate } from '@/hooks/backup/use-last-backup-date';
-import { useFormSubmit } from '@/hooks/use-form-submit';
+import { useFormSubmit } from '@/hooks/forms/use-form-submit';
+import { useZodForm } from '@/hooks/forms/use-zod-form';
 import { useToday } from '@/hooks/use-today';
-import { useZodForm } from '@/hooks/use-zod-form';
 import type { LogbookSummary } from '@/lib/backup/backup-format';
 import { backupPasswordFormSchema, MIN_PASSWORD_LENGTH } from '@/lib/backup/backup-password';
-import { formatAge } from '@/lib/date-format';
+import { formatAge } from '@/lib/format/date-format';
 
 import { BackupContents } from './backup-contents';
 

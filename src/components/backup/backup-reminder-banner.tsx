@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { Banner } from '@/components/ui/banner';
 import { useBackupReminder } from '@/hooks/backup/use-backup-reminder';
 import { useToday } from '@/hooks/use-today';
-import { formatAge } from '@/lib/date-format';
+import { formatAge } from '@/lib/format/date-format';
 
 export function BackupReminderBanner() {
   const reminder = useBackupReminder();

@@ -6,8 +6,8 @@ import { TextField } from '@/components/forms/text-field';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Screen } from '@/components/ui/screen';
-import { useFormSubmit } from '@/hooks/use-form-submit';
-import { useZodForm } from '@/hooks/use-zod-form';
+import { useFormSubmit } from '@/hooks/forms/use-form-submit';
+import { useZodForm } from '@/hooks/forms/use-zod-form';
 
 const passwordSchema = z.object({ password: z.string().min(1, 'Enter the password') });
 

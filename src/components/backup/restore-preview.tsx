@@ -14,8 +14,8 @@ import { useBackupRestore } from '@/hooks/backup/use-backup-restore';
 import { useLogbookSummary } from '@/hooks/backup/use-logbook-summary';
 import { useOfferNotifications } from '@/hooks/notifications/use-offer-notifications';
 import { hasRecords } from '@/lib/backup/backup-format';
-import { toCalendarDate } from '@/lib/calendar-date';
-import { formatDate } from '@/lib/date-format';
+import { toCalendarDate } from '@/lib/dates/calendar-date';
+import { formatDate } from '@/lib/format/date-format';
 import type { VerifiedBackup } from '@/operations/backup/inspect-backup';
 
 import { RestoreComparison } from './restore-comparison';

@@ -11,15 +11,15 @@ import { Card } from '@/components/ui/card';
 import { SectionHeader } from '@/components/ui/section-header';
 import { useDeleteCoach } from '@/hooks/coaches/use-delete-coach';
 import { useSaveCoach } from '@/hooks/coaches/use-save-coach';
+import { useZodForm } from '@/hooks/forms/use-zod-form';
+import { useSettings } from '@/hooks/settings/use-settings';
 import { useFormat } from '@/hooks/use-format';
-import { useSettings } from '@/hooks/use-settings';
-import { useZodForm } from '@/hooks/use-zod-form';
 import {
   coachFormSchema,
   createCoachFormValues,
   parseCoachFormValues,
   type SavedCoach,
-} from '@/lib/coach-form';
+} from '@/lib/coaches/coach-form';
 import { getMeterLabel } from '@/lib/readings/meter-labels';
 
 import { CoachUnitField } from './coach-unit-field';

@@ -7,8 +7,8 @@ import { ListRow } from '@/components/ui/list-row';
 import { Note } from '@/components/ui/note';
 import { RowGroup } from '@/components/ui/row-group';
 import { Screen } from '@/components/ui/screen';
-import { useCoaches } from '@/hooks/use-coaches';
-import { useSelectedCoach } from '@/hooks/use-selected-coach';
+import { useCoaches } from '@/hooks/coaches/use-coaches';
+import { useSelectedCoach } from '@/hooks/coaches/use-selected-coach';
 import { describeCoach } from '@/lib/records/coach';
 
 function addCoach() {

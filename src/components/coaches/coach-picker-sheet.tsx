@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { OptionSheet, type SheetOption } from '@/components/ui/option-sheet';
-import { useCoaches } from '@/hooks/use-coaches';
+import { useCoaches } from '@/hooks/coaches/use-coaches';
 import { describeCoach } from '@/lib/records/coach';
 
 interface CoachPickerSheetProps {

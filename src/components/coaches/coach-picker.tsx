@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { Icon } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';
 import { RowGroup } from '@/components/ui/row-group';
-import { useCoaches } from '@/hooks/use-coaches';
+import { useCoaches } from '@/hooks/coaches/use-coaches';
 import { describeCoach, type Coach } from '@/lib/records/coach';
 
 import { CoachPickerSheet } from './coach-picker-sheet';

@@ -3,7 +3,7 @@ import { router, type Href } from 'expo-router';
 import { Button } from '@/components/ui/button';
 import { ButtonRow } from '@/components/ui/button-row';
 import { useOverdueCounts } from '@/hooks/coaches/use-overdue-counts';
-import { useSelectCoach } from '@/hooks/use-selected-coach';
+import { useSelectCoach } from '@/hooks/coaches/use-selected-coach';
 import type { Coach } from '@/lib/records/coach';
 
 import { CoachPickerSheet } from './coach-picker-sheet';

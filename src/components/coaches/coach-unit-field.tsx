@@ -5,7 +5,11 @@ import { FieldFrame } from '@/components/forms/field-frame';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { useChoice } from '@/context/confirm';
 import { useFormat } from '@/hooks/use-format';
-import { convertDistanceInput, type CoachFormOutput, type CoachFormValues } from '@/lib/coach-form';
+import {
+  convertDistanceInput,
+  type CoachFormOutput,
+  type CoachFormValues,
+} from '@/lib/coaches/coach-form';
 import { DISTANCE_UNIT_LABELS, DISTANCE_UNIT_OPTIONS } from '@/lib/readings/meter-labels';
 import { convertDistance, type DistanceUnit } from '@/lib/units';
 

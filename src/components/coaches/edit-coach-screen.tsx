@@ -3,8 +3,8 @@ import { useState } from 'react';
 import { EmptyState } from '@/components/ui/empty-state';
 import { PendingScreen } from '@/components/ui/pending-screen';
 import { Screen } from '@/components/ui/screen';
+import { useCoaches } from '@/hooks/coaches/use-coaches';
 import { useCurrentReadings } from '@/hooks/readings/use-current-readings';
-import { useCoaches } from '@/hooks/use-coaches';
 
 import { CoachForm } from './coach-form';
 

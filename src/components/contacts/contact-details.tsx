@@ -1,8 +1,8 @@
 import { ListRow } from '@/components/ui/list-row';
 import { RowGroup } from '@/components/ui/row-group';
 import { Text } from '@/components/ui/text';
-import { formatDate } from '@/lib/date-format';
-import { formatPhone } from '@/lib/phone-format';
+import { formatDate } from '@/lib/format/date-format';
+import { formatPhone } from '@/lib/format/phone-format';
 import type { Contact } from '@/lib/records/contact';
 
 /** The stored values, selectable so that they can be copied. */

@@ -10,7 +10,7 @@ import { Screen } from '@/components/ui/screen';
 import { SearchField } from '@/components/ui/search-field';
 import { useServices } from '@/context/services';
 import { useContactCount } from '@/hooks/contacts/use-contacts';
-import { formatCount } from '@/lib/number-format';
+import { formatCount } from '@/lib/format/number-format';
 
 import { ContactList } from './contact-list';
 

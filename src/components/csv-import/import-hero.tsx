@@ -5,7 +5,7 @@ import { Text } from '@/components/ui/text';
 import { spacing } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';
 import type { ImportSummary } from '@/lib/csv-import/convert/summarize-rows';
-import { formatDateRange } from '@/lib/date-range';
+import { formatDateRange } from '@/lib/dates/date-range';
 
 export function ImportHero({ caption, summary }: { caption: string; summary: ImportSummary }) {
   const { formatCount, formatTotals } = useFormat();

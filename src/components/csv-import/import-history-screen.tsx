@@ -3,8 +3,8 @@ import { useState } from 'react';
 
 import { EmptyState } from '@/components/ui/empty-state';
 import { Screen } from '@/components/ui/screen';
-import { useCoaches } from '@/hooks/use-coaches';
-import { useSelectedCoach } from '@/hooks/use-selected-coach';
+import { useCoaches } from '@/hooks/coaches/use-coaches';
+import { useSelectedCoach } from '@/hooks/coaches/use-selected-coach';
 
 import { ImportFlow } from './import-flow';
 

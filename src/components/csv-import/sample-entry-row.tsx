@@ -1,7 +1,7 @@
 import { ListRow } from '@/components/ui/list-row';
 import { ENTRY_TYPE_APPEARANCE } from '@/constants/appearance';
 import { useFormat } from '@/hooks/use-format';
-import { formatDate } from '@/lib/date-format';
+import { formatDate } from '@/lib/format/date-format';
 import { getEntryRowTitle } from '@/lib/log/entry-text';
 import type { LogEntryFields } from '@/lib/records/log-entry';
 import type { DistanceUnit } from '@/lib/units';

@@ -6,7 +6,7 @@ import { Text } from '@/components/ui/text';
 import { radius, sizes, spacing } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';
 import { useToday } from '@/hooks/use-today';
-import { formatAge } from '@/lib/date-format';
+import { formatAge } from '@/lib/format/date-format';
 import { getMeterLabel, getUpdateLabel, isTowedDistance } from '@/lib/readings/meter-labels';
 import type { Coach } from '@/lib/records/coach';
 import type { Reading } from '@/lib/records/reading';

@@ -2,10 +2,10 @@ import { router } from 'expo-router';
 
 import { ListRow } from '@/components/ui/list-row';
 import { RowGroup } from '@/components/ui/row-group';
+import { useSettings } from '@/hooks/settings/use-settings';
 import { useFormat } from '@/hooks/use-format';
-import { useSettings } from '@/hooks/use-settings';
 import { useToday } from '@/hooks/use-today';
-import { formatMonth } from '@/lib/date-format';
+import { formatMonth } from '@/lib/format/date-format';
 import type { MonthSpend } from '@/operations/load-dashboard';
 import { resetLogFilter } from '@/stores/log-filter';
 

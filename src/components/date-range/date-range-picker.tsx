@@ -4,7 +4,7 @@ import { Chip } from '@/components/ui/chip';
 import { SectionHeader } from '@/components/ui/section-header';
 import { spacing } from '@/constants/theme';
 import { useToday } from '@/hooks/use-today';
-import { isSameRange, listRangePresets } from '@/lib/date-range';
+import { isSameRange, listRangePresets } from '@/lib/dates/date-range';
 
 import { CustomRangeForm } from './custom-range-form';
 import { MonthGrid } from './month-grid';

@@ -1,6 +1,6 @@
 import { Sheet } from '@/components/ui/sheet';
-import type { DateRange } from '@/lib/calendar-date';
-import { formatDateRange } from '@/lib/date-range';
+import type { DateRange } from '@/lib/dates/calendar-date';
+import { formatDateRange } from '@/lib/dates/date-range';
 
 import { DateRangePicker } from './date-range-picker';
 

@@ -7,9 +7,9 @@ import { Text } from '@/components/ui/text';
 import { radius, sizes, spacing } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
 import { useToday } from '@/hooks/use-today';
-import { getMonthRange } from '@/lib/calendar-date';
-import { formatMonth } from '@/lib/date-format';
-import { formatMonthAbbreviation, isSameRange, listMonthStarts } from '@/lib/date-range';
+import { getMonthRange } from '@/lib/dates/calendar-date';
+import { formatMonthAbbreviation, isSameRange, listMonthStarts } from '@/lib/dates/date-range';
+import { formatMonth } from '@/lib/format/date-format';
 
 import type { RangePickerProps } from './range-picker-props';
 

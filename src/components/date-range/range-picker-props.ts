@@ -1,4 +1,4 @@
-import type { DateRange } from '@/lib/calendar-date';
+import type { DateRange } from '@/lib/dates/calendar-date';
 
 export interface RangePickerProps {
   range: DateRange;

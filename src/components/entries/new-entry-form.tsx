@@ -6,8 +6,8 @@ import { ENTRY_NAMES } from '@/constants/entry-labels';
 import { useToast } from '@/context/toast';
 import { useEntryForm } from '@/hooks/entries/use-entry-form';
 import { useSaveEntry } from '@/hooks/entries/use-save-entry';
+import { useSettings } from '@/hooks/settings/use-settings';
 import { useFormat } from '@/hooks/use-format';
-import { useSettings } from '@/hooks/use-settings';
 import { useToday } from '@/hooks/use-today';
 import {
   createNewEntryValues,

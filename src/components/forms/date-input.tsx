@@ -3,8 +3,8 @@ import { Keyboard } from 'react-native';
 
 import { useServices } from '@/context/services';
 import { useToday } from '@/hooks/use-today';
-import type { CalendarDate } from '@/lib/calendar-date';
-import { formatDate } from '@/lib/date-format';
+import type { CalendarDate } from '@/lib/dates/calendar-date';
+import { formatDate } from '@/lib/format/date-format';
 
 import { FieldFrame, type FieldFrameProps } from './field-frame';
 import { PickerBox } from './picker-box';

@@ -9,7 +9,7 @@ import { Button } from '@/components/ui/button';
 import { Screen } from '@/components/ui/screen';
 import { spacing } from '@/constants/theme';
 import { useConfirm } from '@/context/confirm';
-import { useFormSubmit } from '@/hooks/use-form-submit';
+import { useFormSubmit } from '@/hooks/forms/use-form-submit';
 
 import { DiscardGuard } from './discard-guard';
 import { FormKeyboardToolbar, KEYBOARD_TOOLBAR_HEIGHT } from './form-keyboard-toolbar';

@@ -1,5 +1,5 @@
 import { ChipRow } from '@/components/ui/chip-row';
-import { ALL_TIME, formatDateRange } from '@/lib/date-range';
+import { ALL_TIME, formatDateRange } from '@/lib/dates/date-range';
 import { isRangeBounded, type LogFilter } from '@/lib/log/log-filter';
 import { updateLogFilter } from '@/stores/log-filter';
 

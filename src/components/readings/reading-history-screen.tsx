@@ -9,7 +9,7 @@ import { SectionHeader } from '@/components/ui/section-header';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { useDeleteReading } from '@/hooks/readings/use-delete-reading';
 import { useReadingHistory } from '@/hooks/readings/use-reading-history';
-import { formatMonth } from '@/lib/date-format';
+import { formatMonth } from '@/lib/format/date-format';
 import { getMeterLabel, getUpdateLabel, listCoachMeters } from '@/lib/readings/meter-labels';
 import type { HistoryReading } from '@/lib/readings/reading-history';
 import type { Coach } from '@/lib/records/coach';

@@ -5,7 +5,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { ListRow } from '@/components/ui/list-row';
 import { ENTRY_TYPE_APPEARANCE } from '@/constants/appearance';
 import { useFormat } from '@/hooks/use-format';
-import { formatDate, formatMonthAndDay } from '@/lib/date-format';
+import { formatDate, formatMonthAndDay } from '@/lib/format/date-format';
 import type { HistoryReading } from '@/lib/readings/reading-history';
 import type { DistanceUnit, Meter } from '@/lib/units';
 

@@ -4,7 +4,7 @@ import { Button } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheet';
 import { useFormat } from '@/hooks/use-format';
 import { useToday } from '@/hooks/use-today';
-import { formatAge } from '@/lib/date-format';
+import { formatAge } from '@/lib/format/date-format';
 import { getUpdateLabel, isTowedDistance } from '@/lib/readings/meter-labels';
 import type { Coach } from '@/lib/records/coach';
 import type { Reading } from '@/lib/records/reading';

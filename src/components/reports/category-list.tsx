@@ -5,7 +5,7 @@ import { RowGroup } from '@/components/ui/row-group';
 import { SectionHeader } from '@/components/ui/section-header';
 import { ENTRY_TYPE_APPEARANCE } from '@/constants/appearance';
 import { useFormat } from '@/hooks/use-format';
-import type { DateRange } from '@/lib/calendar-date';
+import type { DateRange } from '@/lib/dates/calendar-date';
 import { formatShare } from '@/lib/reports/report-format';
 import type { Spending } from '@/lib/reports/spending';
 import { resetLogFilter } from '@/stores/log-filter';

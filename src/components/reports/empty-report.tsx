@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 
 import { EmptyState } from '@/components/ui/empty-state';
-import { ALL_TIME, isSameRange } from '@/lib/date-range';
+import { ALL_TIME, isSameRange } from '@/lib/dates/date-range';
 import type { ReportFilter } from '@/lib/reports/report';
 
 interface EmptyReportProps {

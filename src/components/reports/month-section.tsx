@@ -7,7 +7,7 @@ import { SectionHeader } from '@/components/ui/section-header';
 import { Text } from '@/components/ui/text';
 import { spacing } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';
-import { formatMonth } from '@/lib/date-format';
+import { formatMonth } from '@/lib/format/date-format';
 import { getMonthPage } from '@/lib/reports/chart-series';
 import type { MonthTotal } from '@/lib/reports/spending';
 

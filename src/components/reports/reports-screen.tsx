@@ -4,7 +4,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { QueryView } from '@/components/ui/query-view';
 import { Screen } from '@/components/ui/screen';
 import { useReport } from '@/hooks/reports/use-report';
-import { ALL_TIME, formatDateRange } from '@/lib/date-range';
+import { ALL_TIME, formatDateRange } from '@/lib/dates/date-range';
 import type { Coach } from '@/lib/records/coach';
 import type { ReportFilter } from '@/lib/reports/report';
 

@@ -1,7 +1,7 @@
 import { Columns } from '@/components/ui/columns';
 import { useFormat } from '@/hooks/use-format';
+import { formatFixed } from '@/lib/format/number-format';
 import { ECONOMY_UNITS, formatConsumption } from '@/lib/fuel/economy-format';
-import { formatFixed } from '@/lib/number-format';
 import type { Coach } from '@/lib/records/coach';
 import { calculateDistanceCost, calculateNightCost, type Report } from '@/lib/reports/report';
 import { formatRate } from '@/lib/reports/report-format';

@@ -2,7 +2,7 @@ import { ListRow } from '@/components/ui/list-row';
 import { RowGroup } from '@/components/ui/row-group';
 import { SectionHeader } from '@/components/ui/section-header';
 import { useFormat } from '@/hooks/use-format';
-import { formatDateRange } from '@/lib/date-range';
+import { formatDateRange } from '@/lib/dates/date-range';
 import type { Coach } from '@/lib/records/coach';
 import { findTravelCost, type Report } from '@/lib/reports/report';
 import { countNights, type Spending } from '@/lib/reports/spending';

@@ -4,7 +4,7 @@ import { AttachmentThumbnail } from '@/components/attachments/attachment-thumbna
 import { ENTRY_TYPE_APPEARANCE } from '@/constants/appearance';
 import { sizes } from '@/constants/theme';
 import { useCoachLabel } from '@/hooks/search/use-coach-label';
-import { formatDate } from '@/lib/date-format';
+import { formatDate } from '@/lib/format/date-format';
 import { isImage } from '@/lib/records/attachment';
 import { getEntryHeadline } from '@/lib/records/log-entry';
 import { hasMatch } from '@/lib/search/marked-text';

@@ -1,7 +1,7 @@
 import { ENTRY_TYPE_APPEARANCE } from '@/constants/appearance';
 import { useCoachLabel } from '@/hooks/search/use-coach-label';
 import { useFormat } from '@/hooks/use-format';
-import { formatDate } from '@/lib/date-format';
+import { formatDate } from '@/lib/format/date-format';
 import { getEntryResultText, type EntryResult } from '@/lib/search/search-results';
 
 import { ResultRow } from './result-row';

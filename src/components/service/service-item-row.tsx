@@ -5,7 +5,7 @@ import { ProgressBar } from '@/components/ui/progress-bar';
 import { SERVICE_STATUS_APPEARANCE } from '@/constants/appearance';
 import { useFormat } from '@/hooks/use-format';
 import { useToday } from '@/hooks/use-today';
-import { formatShortDate } from '@/lib/date-format';
+import { formatShortDate } from '@/lib/format/date-format';
 import { listBaselineWarnings } from '@/lib/service/baseline-warnings';
 import type { ScheduledItem } from '@/lib/service/schedule';
 import { formatInterval, formatRemaining } from '@/lib/service/trigger-text';

@@ -6,8 +6,8 @@ import { Fab } from '@/components/ui/fab';
 import { OptionSheet } from '@/components/ui/option-sheet';
 import { QueryView } from '@/components/ui/query-view';
 import { Screen } from '@/components/ui/screen';
+import { useServiceSchedule } from '@/hooks/service/use-service-schedule';
 import { useFormat } from '@/hooks/use-format';
-import { useServiceSchedule } from '@/hooks/use-service-schedule';
 import type { Coach } from '@/lib/records/coach';
 
 import { ServiceList } from './service-list';

@@ -5,7 +5,7 @@ import { OptionSheet } from '@/components/ui/option-sheet';
 import { CURRENCY_NAMES } from '@/constants/currency-names';
 import { useServices } from '@/context/services';
 import { useChangeSettings } from '@/hooks/settings/use-change-settings';
-import { useSettings } from '@/hooks/use-settings';
+import { useSettings } from '@/hooks/settings/use-settings';
 
 function formatCurrencyName(code: string): string {
   const name = CURRENCY_NAMES[code];

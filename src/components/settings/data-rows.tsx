@@ -5,7 +5,7 @@ import { RowGroup } from '@/components/ui/row-group';
 import { useArchivePicker } from '@/hooks/archive/use-archive-picker';
 import { useLastBackupDate } from '@/hooks/backup/use-last-backup-date';
 import { useToday } from '@/hooks/use-today';
-import { formatAge } from '@/lib/date-format';
+import { formatAge } from '@/lib/format/date-format';
 
 export function DataRows() {
   const { pickBackup, pickTransfer } = useArchivePicker();

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { ListRow } from '@/components/ui/list-row';
 import { OptionSheet } from '@/components/ui/option-sheet';
 import { useChangeSettings } from '@/hooks/settings/use-change-settings';
-import { useSettings } from '@/hooks/use-settings';
+import { useSettings } from '@/hooks/settings/use-settings';
 import { DISTANCE_UNIT_LABELS, DISTANCE_UNIT_OPTIONS } from '@/lib/readings/meter-labels';
 
 export function DistanceUnitRow() {

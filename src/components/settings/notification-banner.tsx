@@ -1,6 +1,6 @@
 import { Banner } from '@/components/ui/banner';
 import { useNotificationPermission } from '@/hooks/notifications/use-notification-permission';
-import { useSettings } from '@/hooks/use-settings';
+import { useSettings } from '@/hooks/settings/use-settings';
 
 /** Shown while reminders are on in Settings and the system does not allow them. */
 export function NotificationBanner({ onDismiss }: { onDismiss?: () => void }) {

@@ -7,7 +7,7 @@ import { SectionHeader } from '@/components/ui/section-header';
 import { SwitchRow } from '@/components/ui/switch-row';
 import { useServices } from '@/context/services';
 import { useChangeSettings } from '@/hooks/settings/use-change-settings';
-import { useSettings } from '@/hooks/use-settings';
+import { useSettings } from '@/hooks/settings/use-settings';
 
 import { CurrencyRow } from './currency-row';
 import { DataRows } from './data-rows';

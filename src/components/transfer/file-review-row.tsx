@@ -3,7 +3,7 @@ import { CheckboxRow } from '@/components/ui/checkbox-row';
 import { IconButton } from '@/components/ui/icon-button';
 import { sizes } from '@/constants/theme';
 import { useArchiveFormat } from '@/hooks/archive/use-archive-format';
-import { formatDate } from '@/lib/date-format';
+import { formatDate } from '@/lib/format/date-format';
 import type { CoachFile } from '@/lib/transfer/transfer-selection';
 
 interface FileReviewRowProps {

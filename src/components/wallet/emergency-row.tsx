@@ -5,7 +5,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { ListRow } from '@/components/ui/list-row';
 import { useOpenLink } from '@/hooks/use-open-link';
 import { useToday } from '@/hooks/use-today';
-import { formatPhone } from '@/lib/phone-format';
+import { formatPhone } from '@/lib/format/phone-format';
 import type { WalletItem } from '@/lib/records/wallet-item';
 import { getCardFooter } from '@/lib/wallet/wallet-text';
 

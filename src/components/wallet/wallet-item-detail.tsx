@@ -10,7 +10,7 @@ import { Screen } from '@/components/ui/screen';
 import { SectionHeader } from '@/components/ui/section-header';
 import { useOpenLink } from '@/hooks/use-open-link';
 import { useWalletReveal } from '@/hooks/wallet/use-wallet-reveal';
-import { formatPhone } from '@/lib/phone-format';
+import { formatPhone } from '@/lib/format/phone-format';
 import { requiresUnlock, type WalletItem } from '@/lib/records/wallet-item';
 import { WALLET_KIND_LABELS } from '@/lib/wallet/wallet-text';
 

@@ -4,8 +4,8 @@ import type { Contact, ContactWithPhotos } from '@/lib/records/contact';
 
 import { queryRow, type SqlExecutor } from '../database';
 import { insertRows } from '../rows';
-import { listAttachments } from './attachments';
-import { buildContactTextCondition } from './search-conditions';
+import { listAttachments } from './attachments/attachments';
+import { buildContactTextCondition } from './search/search-conditions';
 
 const PAGE_SIZE = 50;
 

@@ -1,13 +1,13 @@
-import type { CalendarDate, DateRange } from '@/lib/calendar-date';
-import { ALL_TIME, closeRange } from '@/lib/date-range';
-import type { EntryFilter } from '@/lib/entry-filter';
+import type { CalendarDate, DateRange } from '@/lib/dates/calendar-date';
+import { ALL_TIME, closeRange } from '@/lib/dates/date-range';
+import type { EntryFilter } from '@/lib/entries/entry-filter';
 import type { LogEntry } from '@/lib/records/log-entry';
 import type { EntryGroup, MonthTotal } from '@/lib/reports/spending';
 
-import { queryAttachments } from './attachments';
-import { buildEntryCondition, queryLogEntries } from './log-entries';
-import { queryReadings } from './readings';
 import { queryRow, type SqlExecutor } from '../database';
+import { queryAttachments } from './attachments/attachments';
+import { buildEntryCondition, queryLogEntries } from './entries/log-entries';
+import { queryReadings } from './readings/readings';
 
 export function listEntryGroups(db: SqlExecutor, filter: EntryFilter) {
   const { sql, parameters } = buildEntryCondition(filter);

@@ -1,10 +1,10 @@
-import type { CalendarDate } from '@/lib/calendar-date';
+import type { CalendarDate } from '@/lib/dates/calendar-date';
 import type { WalletItem, WalletItemFields } from '@/lib/records/wallet-item';
 import type { ExpiringWalletItem } from '@/lib/reminders/expiry-reminders';
 
 import type { SqlExecutor } from '../database';
 import { insertRows } from '../rows';
-import { queryAttachments } from './attachments';
+import { queryAttachments } from './attachments/attachments';
 
 const COLUMNS = ['id', 'kind', 'title', 'number', 'expires', 'phone', 'notes'] as const;
 

@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { useServices } from '@/context/services';
 import { useToast } from '@/context/toast';
-import type { LongTask } from '@/lib/long-task';
+import type { LongTask } from '@/lib/tasks/long-task';
 import type { CreatedArchive } from '@/operations/archive/write-archive';
 
 import { useArchiveTask } from './use-archive-task';

@@ -1,5 +1,5 @@
 import { sumSizes } from '@/lib/archive/manifest';
-import { formatByteSize } from '@/lib/byte-size';
+import { formatByteSize } from '@/lib/format/byte-size';
 
 import { useFormat } from '../use-format';
 

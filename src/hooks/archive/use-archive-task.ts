@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
 import { ArchiveError } from '@/lib/archive/archive-error';
-import type { LongTask } from '@/lib/long-task';
+import type { LongTask } from '@/lib/tasks/long-task';
 
 import { useErrorMessage } from '../use-error-message';
 import { useLongTask } from '../use-long-task';

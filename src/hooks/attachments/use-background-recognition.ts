@@ -2,7 +2,7 @@ import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
 import { useLogbook } from '@/context/logbook';
-import { findUnrecognizedAttachment } from '@/db/repos/recognized-text';
+import { findUnrecognizedAttachment } from '@/db/repos/attachments/recognized-text';
 import { recognizeAttachment } from '@/operations/attachments/recognize-text';
 
 /**

@@ -1,5 +1,5 @@
 import { useToast } from '@/context/toast';
-import { listCoachDocuments } from '@/db/repos/documents';
+import { listCoachDocuments } from '@/db/repos/attachments/documents';
 import { useLogbookMutation } from '@/hooks/logbook/use-logbook-mutation';
 import { useLogbookQuery } from '@/hooks/logbook/use-logbook-query';
 import {

@@ -1,9 +1,9 @@
 import { isBackupReminderDue } from '@/lib/backup/backup-reminder';
-import { toCalendarDate } from '@/lib/calendar-date';
+import { toCalendarDate } from '@/lib/dates/calendar-date';
 import { dismissBackupReminder } from '@/operations/backup/backup-status';
 
+import { useCoaches } from '../coaches/use-coaches';
 import { useLogbookMutation } from '../logbook/use-logbook-mutation';
-import { useCoaches } from '../use-coaches';
 import { useToday } from '../use-today';
 import { useBackupStatus } from './use-backup-status';
 

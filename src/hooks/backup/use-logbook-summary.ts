@@ -1,4 +1,4 @@
-import { getLogbookSummary } from '@/db/repos/backup';
+import { getLogbookSummary } from '@/db/repos/archive/backup';
 
 import { useLogbookQuery } from '../logbook/use-logbook-query';
 

@@ -1,8 +1,8 @@
+import { useSelectCoach } from '@/hooks/coaches/use-selected-coach';
 import { useLogbookMutation } from '@/hooks/logbook/use-logbook-mutation';
 import { useOperation } from '@/hooks/logbook/use-operation';
 import { useReadingChangePrompt } from '@/hooks/readings/use-confirm-reading-changes';
-import { useSelectCoach } from '@/hooks/use-selected-coach';
-import { getEditedReadings, type CoachFormOutput, type SavedCoach } from '@/lib/coach-form';
+import { getEditedReadings, type CoachFormOutput, type SavedCoach } from '@/lib/coaches/coach-form';
 import type { Meter } from '@/lib/units';
 import { previewCoachEdit, saveCoach } from '@/operations/coaches/save-coach';
 

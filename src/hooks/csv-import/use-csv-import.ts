@@ -4,7 +4,7 @@ import { useServices } from '@/context/services';
 import type { ImportAnalysis } from '@/lib/csv-import/analyze/analyze-source';
 import { describeSpreadsheet } from '@/lib/csv-import/formats/spreadsheet';
 import type { ImportChoices, ImportSource, ImportTable } from '@/lib/csv-import/types';
-import { createSubtask, type LongTask } from '@/lib/long-task';
+import { createSubtask, type LongTask } from '@/lib/tasks/long-task';
 import { importCsvRows, undoCsvImport } from '@/operations/csv-import/import-csv-rows';
 import {
   analyzeCsvSource,

@@ -11,7 +11,7 @@ import {
 } from '@/lib/entries/entry-form-values';
 import { createBlankEntryFields, type LogEntry } from '@/lib/records/log-entry';
 
-import { useZodForm } from '../use-zod-form';
+import { useZodForm } from '../forms/use-zod-form';
 
 export type EntryFormHandle = UseFormReturn<EntryFormValues, unknown, EntryFormOutput>;
 export type EntryControl = Control<EntryFormValues, unknown, EntryFormOutput>;

@@ -1,4 +1,4 @@
-import { listUsedCategories } from '@/db/repos/entry-suggestions';
+import { listUsedCategories } from '@/db/repos/entries/entry-suggestions';
 import type { Coach } from '@/lib/records/coach';
 import type { EntryType } from '@/lib/records/log-entry';
 import {

@@ -1,4 +1,4 @@
-import type { LogCursor } from '@/db/repos/log-pages';
+import type { LogCursor } from '@/db/repos/entries/log-pages';
 import type { LogFilter } from '@/lib/log/log-filter';
 import type { Coach } from '@/lib/records/coach';
 import { loadLogCounts, loadLogPage, type LogPage } from '@/operations/log/load-log-page';

@@ -1,7 +1,7 @@
 import { useConfirm } from '@/context/confirm';
 import { useLogbook } from '@/context/logbook';
 import { useLogbookMutation } from '@/hooks/logbook/use-logbook-mutation';
-import { useSettings } from '@/hooks/use-settings';
+import { useSettings } from '@/hooks/settings/use-settings';
 import { runBestEffort } from '@/operations/context';
 
 const OFFERED_FLAG = 'hasOfferedNotifications';

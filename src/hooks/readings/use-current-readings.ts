@@ -1,4 +1,4 @@
-import { getCurrentReadings } from '@/db/repos/readings';
+import { getCurrentReadings } from '@/db/repos/readings/readings';
 import { useLogbookQuery } from '@/hooks/logbook/use-logbook-query';
 
 export function useCurrentReadings(coachId: string) {

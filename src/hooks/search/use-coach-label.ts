@@ -1,4 +1,4 @@
-import { useCoaches } from '@/hooks/use-coaches';
+import { useCoaches } from '@/hooks/coaches/use-coaches';
 
 /** Returns the coach's name where there are several coaches to tell apart, and otherwise null. */
 export function useCoachLabel(coachId: string | undefined): string | null {

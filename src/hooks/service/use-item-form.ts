@@ -10,7 +10,7 @@ import {
 } from '@/lib/service/item-form';
 import { getDefaultThresholds, type ServiceThresholds } from '@/lib/service-status';
 
-import { useZodForm } from '../use-zod-form';
+import { useZodForm } from '../forms/use-zod-form';
 
 type ThresholdName = keyof ServiceThresholds;
 

@@ -2,12 +2,12 @@ import { router } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 
 import { useLogbook } from '@/context/logbook';
-import { findServiceItem } from '@/db/repos/service-items';
+import { findServiceItem } from '@/db/repos/service/service-items';
 import { runBestEffort } from '@/operations/context';
 import type { NotificationTarget } from '@/services/types';
 
-import { useCoaches } from '../use-coaches';
-import { useSelectCoach } from '../use-selected-coach';
+import { useCoaches } from '../coaches/use-coaches';
+import { useSelectCoach } from '../coaches/use-selected-coach';
 import { openServiceList } from './open-service-list';
 
 /** Opens what a tapped notification names, including the tap that launched the app. Mount it once. */

@@ -1,4 +1,4 @@
-import { deleteServiceItem } from '@/db/repos/service-items';
+import { deleteServiceItem } from '@/db/repos/service/service-items';
 import { addStarterSchedule } from '@/operations/service/add-starter-schedule';
 import { saveServiceItem } from '@/operations/service/save-service-item';
 

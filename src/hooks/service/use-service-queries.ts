@@ -1,5 +1,5 @@
-import { getCurrentReadings } from '@/db/repos/readings';
-import { listServiceItems } from '@/db/repos/service-items';
+import { getCurrentReadings } from '@/db/repos/readings/readings';
+import { listServiceItems } from '@/db/repos/service/service-items';
 import type { Coach } from '@/lib/records/coach';
 import { loadServiceDetail } from '@/operations/service/load-service-detail';
 import { loadCoachMeters } from '@/operations/service/load-service-schedule';

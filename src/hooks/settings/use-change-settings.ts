@@ -3,8 +3,8 @@ import { useToast } from '@/context/toast';
 import { useLogbookMutation } from '@/hooks/logbook/use-logbook-mutation';
 import { useOperation } from '@/hooks/logbook/use-operation';
 import { useFormat } from '@/hooks/use-format';
-import { describeCurrencyChange } from '@/lib/currency-change';
 import type { Settings } from '@/lib/records/settings';
+import { describeCurrencyChange } from '@/lib/settings/currency-change';
 import { previewCurrencyChange } from '@/operations/preview-currency-change';
 import { updateSettings } from '@/operations/update-settings';
 

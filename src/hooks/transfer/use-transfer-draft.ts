@@ -1,12 +1,12 @@
 import { useEffect, useEffectEvent } from 'react';
 
-import { getTransferInventory } from '@/db/repos/transfer';
+import { getTransferInventory } from '@/db/repos/archive/transfer';
 import type { Coach } from '@/lib/records/coach';
 import { resetTransferDraft, useTransferDraftStore } from '@/stores/transfer-draft';
 
+import { useCoaches } from '../coaches/use-coaches';
+import { useSelectedCoach } from '../coaches/use-selected-coach';
 import { useLogbookQuery } from '../logbook/use-logbook-query';
-import { useCoaches } from '../use-coaches';
-import { useSelectedCoach } from '../use-selected-coach';
 
 /** Returns null only when there is no coach. */
 export function useTransferCoach(): Coach | null {

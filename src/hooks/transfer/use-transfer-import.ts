@@ -4,8 +4,8 @@ import type { VerifiedTransfer } from '@/operations/transfer/inspect-transfer';
 import { resetLogFilter } from '@/stores/log-filter';
 
 import { useArchiveTask } from '../archive/use-archive-task';
+import { useSelectCoach } from '../coaches/use-selected-coach';
 import { useLogbookMutation } from '../logbook/use-logbook-mutation';
-import { useSelectCoach } from '../use-selected-coach';
 
 export function useTransferImport() {
   const { haptics } = useServices();

@@ -2,7 +2,7 @@ import { Zip, ZipDeflate, ZipPassThrough } from 'fflate';
 
 import type { SequentialWriter } from '@/services/types';
 
-import type { LongTask } from '../long-task';
+import type { LongTask } from '../tasks/long-task';
 
 /** fflate computes CRC-32 in JavaScript, so a member is pushed in chunks with a yield between them. */
 const CHUNK_BYTES = 128 * 1024;

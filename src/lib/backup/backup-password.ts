@@ -2,7 +2,7 @@ import { scryptAsync } from '@noble/hashes/scrypt.js';
 import { bytesToHex, hexToBytes } from '@noble/hashes/utils.js';
 import { z } from 'zod';
 
-import type { LongTask } from '../long-task';
+import type { LongTask } from '../tasks/long-task';
 import { UserFacingError } from '../user-facing-error';
 import type { BackupEncryption } from './backup-format';
 

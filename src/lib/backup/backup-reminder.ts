@@ -1,4 +1,4 @@
-import { countDaysBetween, type CalendarDate } from '../calendar-date';
+import { countDaysBetween, type CalendarDate } from '../dates/calendar-date';
 
 const REMINDER_INTERVAL_DAYS = 30;
 

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import type { BusinessCard } from '../business-card-parser';
-import type { CalendarDate } from '../calendar-date';
+import type { CalendarDate } from '../dates/calendar-date';
 import type { AttachmentDraft } from '../records/attachment';
 import { contactFieldsSchema, type ContactWithPhotos } from '../records/contact';
 

@@ -1,4 +1,4 @@
-import { formatPhone } from '../phone-format';
+import { formatPhone } from '../format/phone-format';
 import type { Contact } from '../records/contact';
 
 export interface ContactCursor {

@@ -1,4 +1,4 @@
-import { formatCount } from '../number-format';
+import { formatCount } from '../format/number-format';
 import type { ImportedRow, SkippedRow } from './convert/convert-rows';
 import type { ImportSummary } from './convert/summarize-rows';
 

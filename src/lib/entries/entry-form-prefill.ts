@@ -1,7 +1,7 @@
 /** The values that the app fills in, and when it replaces them. It never replaces a typed value. */
 import { DEFAULT_CATEGORIES } from '@/constants/categories';
 
-import type { CalendarDate } from '../calendar-date';
+import type { CalendarDate } from '../dates/calendar-date';
 import { formatNumberInput } from '../number-input';
 import { createBlankEntryFields, type EntryType, type FuelKind } from '../records/log-entry';
 import type { ServiceSchedule } from '../service/schedule';

@@ -1,8 +1,8 @@
 /** Converts between an entry and the contents of its form. */
-import type { CalendarDate } from '../calendar-date';
+import type { CalendarDate } from '../dates/calendar-date';
+import { formatFixed } from '../format/number-format';
 import { calculateFuelCostMinor } from '../fuel-cost';
 import { getCurrencyExponent, toMajorUnits } from '../money';
-import { formatFixed } from '../number-format';
 import { formatNumberInput, parseNumberInput, parseScaledInput } from '../number-input';
 import type { AttachmentDraft } from '../records/attachment';
 import {

@@ -1,8 +1,8 @@
 import { ENTRY_NAMES } from '@/constants/entry-labels';
 
-import { formatDate } from '../date-format';
+import { formatDate } from '../format/date-format';
+import { formatCount } from '../format/number-format';
 import { getEntryRowTitle } from '../log/entry-text';
-import { formatCount } from '../number-format';
 import type { LogEntry, LogEntryFields } from '../records/log-entry';
 
 /** Names the entry, and says what its deletion takes with it. */

@@ -1,4 +1,4 @@
-import { findLogEntry } from '@/db/repos/log-entries';
+import { findLogEntry } from '@/db/repos/entries/log-entries';
 import { updateReading } from '@/operations/readings/update-reading';
 import { buildFuelEntry } from '@test/builders';
 import { addCoach, addEntry, loadSchedule, openTestLogbook } from '@test/test-logbook';

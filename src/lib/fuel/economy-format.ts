@@ -1,4 +1,4 @@
-import { formatFixed } from '../number-format';
+import { formatFixed } from '../format/number-format';
 import type { DistanceUnit, VolumeUnit } from '../units';
 
 /** Economy follows the coach's distance unit, whichever unit the fuel was bought in. */

@@ -1,7 +1,7 @@
 import { FUEL_KIND_LABELS } from '@/constants/entry-labels';
 
-import { formatMonthAndDay } from '../date-format';
-import { formatCount, formatNumber } from '../number-format';
+import { formatMonthAndDay } from '../format/date-format';
+import { formatCount, formatNumber } from '../format/number-format';
 import {
   getEntryHeadline,
   getEntryPlace,

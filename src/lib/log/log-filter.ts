@@ -1,6 +1,6 @@
-import type { DateRange } from '../calendar-date';
-import { ALL_TIME } from '../date-range';
-import type { EntryFilter } from '../entry-filter';
+import type { DateRange } from '../dates/calendar-date';
+import { ALL_TIME } from '../dates/date-range';
+import type { EntryFilter } from '../entries/entry-filter';
 import { toCategoryKey, type EntryType } from '../records/log-entry';
 
 /** What the owner has narrowed the Log to. */

@@ -1,7 +1,7 @@
-import { formatMonth } from '../date-format';
+import { formatMonth } from '../format/date-format';
+import { formatCount, formatNumber } from '../format/number-format';
 import type { FillEconomy } from '../fuel/fill-economy';
 import type { Money } from '../money';
-import { formatCount, formatNumber } from '../number-format';
 import type { LogEntry } from '../records/log-entry';
 
 export interface LogPageContent {

@@ -1,12 +1,12 @@
-import { html } from './markup';
-import type { HistoryOptions, ServiceHistory } from './service-history';
-import { formatDate } from '../date-format';
+import { formatDate } from '../format/date-format';
+import { formatCount } from '../format/number-format';
 import { formatMoney, formatTotals, sumByCurrency } from '../money';
-import { formatCount } from '../number-format';
 import { classifyReading } from '../readings/meter-history';
 import { getMeterLabel, listCoachMeters } from '../readings/meter-labels';
 import { getEntryPlace, type LogEntry } from '../records/log-entry';
 import { formatReading, type Meter } from '../units';
+import { html } from './markup';
+import type { HistoryOptions, ServiceHistory } from './service-history';
 
 const NOTES_LINE_LENGTH = 110;
 const MAX_UNBROKEN_LINE_COUNT = 25;

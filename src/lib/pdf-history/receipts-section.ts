@@ -1,8 +1,8 @@
+import { formatDate } from '../format/date-format';
+import { formatCount, formatNumber } from '../format/number-format';
 import { listWorkDone } from './maintenance-section';
 import { html } from './markup';
 import { MAX_HISTORY_PHOTOS, type HistoryReceipts, type ReceiptPhoto } from './service-history';
-import { formatDate } from '../date-format';
-import { formatCount, formatNumber } from '../number-format';
 
 const PHOTOS_PER_ROW = 2;
 

@@ -1,4 +1,4 @@
-import type { CalendarDate } from '../calendar-date';
+import type { CalendarDate } from '../dates/calendar-date';
 import type { MeterEvent } from '../readings/meter-history';
 import type { LogEntry } from '../records/log-entry';
 import type { ServiceSchedule } from '../service/schedule';

@@ -1,12 +1,12 @@
 import { SERVICE_STATUS_APPEARANCE } from '@/constants/appearance';
 
-import { html } from './markup';
-import type { ServiceHistory } from './service-history';
-import { formatDate } from '../date-format';
+import { formatDate } from '../format/date-format';
 import type { ScheduledItem } from '../service/schedule';
 import { formatInterval, formatRemaining } from '../service/trigger-text';
 import type { Trigger } from '../service-status';
 import { formatReading, type DistanceUnit } from '../units';
+import { html } from './markup';
+import type { ServiceHistory } from './service-history';
 
 function formatDueValue(trigger: Trigger, unit: DistanceUnit, locale: string): string {
   if (trigger.kind === 'months') return formatDate(trigger.dueDate);

@@ -1,9 +1,9 @@
-import { html } from './markup';
-import type { ServiceHistory } from './service-history';
-import { formatDate } from '../date-format';
+import { formatDate } from '../format/date-format';
 import { getMeterLabel, listCoachMeters } from '../readings/meter-labels';
 import { describeCoach } from '../records/coach';
 import { formatReading, type Meter } from '../units';
+import { html } from './markup';
+import type { ServiceHistory } from './service-history';
 
 const METER_NAMES: Record<Meter, string> = {
   odometer: 'odometer',

@@ -1,4 +1,4 @@
-import { countDaysBetween, type CalendarDate } from '../calendar-date';
+import { countDaysBetween, type CalendarDate } from '../dates/calendar-date';
 import type { Reading } from '../records/reading';
 
 const STALE_AGE_DAYS = 30;

@@ -1,5 +1,5 @@
 import { roundReading } from '../decimal';
-import { formatCount } from '../number-format';
+import { formatCount } from '../format/number-format';
 import type { Coach } from '../records/coach';
 import { formatReading } from '../units';
 import { getMeterLabel } from './meter-labels';

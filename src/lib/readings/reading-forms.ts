@@ -1,12 +1,12 @@
 /** The schemas of the forms that change a current reading. Their messages are shown to the owner. */
 import { z } from 'zod';
 
-import type { CalendarDate } from '../calendar-date';
-import { formatDate } from '../date-format';
+import type { CalendarDate } from '../dates/calendar-date';
 import { roundReading } from '../decimal';
-import { isNearerNewMeter } from './meter-history';
+import { formatDate } from '../format/date-format';
 import { dateField, readingField } from '../records/fields';
 import type { Reading } from '../records/reading';
+import { isNearerNewMeter } from './meter-history';
 
 export const readingFormSchema = z.object({ value: readingField });
 

@@ -1,4 +1,4 @@
-import type { CalendarDate } from '../calendar-date';
+import type { CalendarDate } from '../dates/calendar-date';
 import { dateField } from '../records/fields';
 
 /** How a receipt writes a date such as 03/04/26. Canadian tills use all three orders. */

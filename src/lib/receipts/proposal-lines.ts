@@ -1,8 +1,8 @@
 import { FUEL_KIND_LABELS } from '@/constants/entry-labels';
 
-import { formatDate } from '../date-format';
+import { formatDate } from '../format/date-format';
+import { formatNumber, getNumberFormat } from '../format/number-format';
 import { formatMoney } from '../money';
-import { formatNumber, getNumberFormat } from '../number-format';
 import type { VolumeUnit } from '../units';
 import type { ReceiptProposal } from './receipt-proposal';
 

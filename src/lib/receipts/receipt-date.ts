@@ -1,4 +1,4 @@
-import { addMonths, type CalendarDate } from '../calendar-date';
+import { addMonths, type CalendarDate } from '../dates/calendar-date';
 import { listPrintedDates, type DateOrder } from './printed-dates';
 
 /** Also rules out most misreadings of a two-digit year as a day. */

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { DEFAULT_CATEGORIES } from '@/constants/categories';
 import { MAX_COST_MINOR, MAX_FUEL_UNIT_PRICE_MILLI, MAX_FUEL_VOLUME } from '@/constants/limits';
 
-import type { CalendarDate } from '../calendar-date';
+import type { CalendarDate } from '../dates/calendar-date';
 import { hasAtMostDecimals } from '../decimal';
 import { VOLUME_UNITS } from '../units';
 import {

@@ -1,4 +1,4 @@
-import type { CalendarDate } from '../calendar-date';
+import type { CalendarDate } from '../dates/calendar-date';
 import type { Meter } from '../units';
 
 /** `towOdometer` is the odometer on a towable's fuel entries. It counts only for fuel economy. */

@@ -1,7 +1,7 @@
-import { addDays, type CalendarDate } from '../calendar-date';
-import { formatDate } from '../date-format';
-import type { Reminder } from './reminder';
+import { addDays, type CalendarDate } from '../dates/calendar-date';
+import { formatDate } from '../format/date-format';
 import { EXPIRY_THRESHOLD_DAYS } from '../wallet/expiry';
+import type { Reminder } from './reminder';
 
 /** It has no number or notes, so neither can reach a notification. */
 export interface ExpiringWalletItem {

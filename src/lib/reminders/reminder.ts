@@ -1,7 +1,12 @@
 import { MAX_SCHEDULED_NOTIFICATIONS } from '@/constants/limits';
 import type { NotificationTarget } from '@/services/types';
 
-import { compareDates, toCalendarDate, toLocalInstant, type CalendarDate } from '../calendar-date';
+import {
+  compareDates,
+  toCalendarDate,
+  toLocalInstant,
+  type CalendarDate,
+} from '../dates/calendar-date';
 
 const REMINDER_HOUR = 9;
 

@@ -1,5 +1,5 @@
-import { addDays, type CalendarDate } from '../calendar-date';
-import { formatDate } from '../date-format';
+import { addDays, type CalendarDate } from '../dates/calendar-date';
+import { formatDate } from '../format/date-format';
 import type { Coach } from '../records/coach';
 import type { ServiceItem } from '../records/service-item';
 import type { ScheduledItem, ServiceSchedule } from '../service/schedule';

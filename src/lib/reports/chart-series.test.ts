@@ -1,5 +1,5 @@
+import { listMonthStarts } from '../dates/date-range';
 import { getMonthPage, listCategoryBars, listTrendPoints, roundUpAxisValue } from './chart-series';
-import { listMonthStarts } from '../date-range';
 
 function buildCategories(costs: number[]) {
   return costs.map((costMinor, index) => ({

@@ -1,7 +1,7 @@
 /** Reduces a report to as many bars or points as a phone's chart can show. */
-import { sumField, type CategoryTotal, type MonthTotal } from './spending';
 import { calculateAverageEconomy, type FuelSegment } from '../fuel-economy';
 import type { EntryType } from '../records/log-entry';
+import { sumField, type CategoryTotal, type MonthTotal } from './spending';
 
 export interface CategoryBar {
   label: string;

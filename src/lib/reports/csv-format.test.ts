@@ -3,13 +3,13 @@ import Papa from 'papaparse';
 
 import { buildCoach, buildEntry, buildFuelEntry } from '@test/builders';
 
+import type { LogEntryFields } from '../records/log-entry';
 import {
   formatCsvHeader,
   formatCsvRows,
   parseServiceItemNames,
   unescapeCsvText,
 } from './csv-format';
-import type { LogEntryFields } from '../records/log-entry';
 
 function formatRow(fields: LogEntryFields, hasDetails: boolean, coach = buildCoach()) {
   const entry = { ...fields, id: 'entry', coachId: 'coach', isFromPreviousOwner: false };

@@ -1,5 +1,5 @@
+import { formatNumber, getNumberFormat } from '../format/number-format';
 import { formatMoney, toMajorUnits, type Money } from '../money';
-import { formatNumber, getNumberFormat } from '../number-format';
 
 const MAGNITUDES = [
   { divisor: 1e9, suffix: 'B' },

@@ -1,7 +1,7 @@
-import type { Spending } from './spending';
-import type { CalendarDate, DateRange } from '../calendar-date';
+import type { CalendarDate, DateRange } from '../dates/calendar-date';
 import type { FuelEconomy } from '../fuel-economy';
 import type { Money } from '../money';
+import type { Spending } from './spending';
 
 export interface ReportFilter {
   range: DateRange;

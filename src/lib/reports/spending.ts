@@ -1,5 +1,5 @@
-import type { CalendarDate } from '../calendar-date';
-import { listMonthStarts } from '../date-range';
+import type { CalendarDate } from '../dates/calendar-date';
+import { listMonthStarts } from '../dates/date-range';
 import type { Money } from '../money';
 import type { EntryType } from '../records/log-entry';
 

@@ -1,4 +1,4 @@
-import type { CalendarDate } from '../calendar-date';
+import type { CalendarDate } from '../dates/calendar-date';
 import { roundReading } from '../decimal';
 import { classifyReading, getMeterOffset, type MeterEvent } from '../readings/meter-history';
 import { getTypedReading, type ServiceItem } from '../records/service-item';

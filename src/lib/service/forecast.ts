@@ -1,6 +1,6 @@
-import { addDays, countDaysBetween, type CalendarDate } from '../calendar-date';
-import { formatShortDate } from '../date-format';
+import { addDays, countDaysBetween, type CalendarDate } from '../dates/calendar-date';
 import { roundReading } from '../decimal';
+import { formatShortDate } from '../format/date-format';
 import type { Reading } from '../records/reading';
 
 export const FORECAST_WINDOW_DAYS = 180;

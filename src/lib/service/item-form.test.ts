@@ -1,6 +1,7 @@
 import { buildServiceItem, TODAY } from '@test/builders';
 import { buildCurrentReadings, buildReading, buildStoredCoach } from '@test/service-builders';
 
+import type { ServiceItem, ServiceItemFields } from '../records/service-item';
 import {
   createItemFormSchema,
   createItemFormValues,
@@ -8,7 +9,6 @@ import {
   type ItemFormContext,
   type ItemFormValues,
 } from './item-form';
-import type { ServiceItem, ServiceItemFields } from '../records/service-item';
 
 function buildStoredItem(overrides: Partial<ServiceItemFields> = {}): ServiceItem {
   return {

@@ -1,5 +1,5 @@
 /** Converts between the service item form, whose numbers are text, and the stored fields. */
-import type { CalendarDate } from '../calendar-date';
+import type { CalendarDate } from '../dates/calendar-date';
 import { formatNumberInput, parseNumberInput } from '../number-input';
 import { classifyReading } from '../readings/meter-history';
 import { listCoachMeters } from '../readings/meter-labels';

@@ -1,5 +1,5 @@
-import type { CalendarDate } from '../calendar-date';
-import { formatDate } from '../date-format';
+import type { CalendarDate } from '../dates/calendar-date';
+import { formatDate } from '../format/date-format';
 import type { MeterEvent } from '../readings/meter-history';
 import type { Coach } from '../records/coach';
 import type { LogEntry } from '../records/log-entry';

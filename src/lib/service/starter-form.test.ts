@@ -1,13 +1,13 @@
 import { TODAY } from '@test/builders';
 import { buildCurrentReadings, buildStoredCoach } from '@test/service-builders';
 
+import { serviceItemFieldsSchema } from '../records/service-item';
 import {
   createStarterSchema,
   createStarterValues,
   type StarterContext,
   type StarterValues,
 } from './starter-form';
-import { serviceItemFieldsSchema } from '../records/service-item';
 
 /** Chooses a gas motorhome with a gas generator, applies `changes` and validates the form. */
 function submitForm(changes: Partial<StarterValues> = {}, overrides: Partial<StarterContext> = {}) {

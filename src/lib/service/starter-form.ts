@@ -8,7 +8,7 @@ import type {
   ServiceTemplate,
 } from '@/constants/service-templates';
 
-import type { CalendarDate } from '../calendar-date';
+import type { CalendarDate } from '../dates/calendar-date';
 import { parseNumberInput } from '../number-input';
 import type { Coach } from '../records/coach';
 import { readingField } from '../records/fields';

@@ -1,4 +1,4 @@
-import { formatCount } from '../number-format';
+import { formatCount } from '../format/number-format';
 import type { Trigger } from '../service-status';
 import { formatReading, type DistanceUnit } from '../units';
 

@@ -1,11 +1,11 @@
 import { getFileExtension } from '../attachments/file-type';
-import type { CalendarDate } from '../calendar-date';
-import { mapInBatches, type LongTask } from '../long-task';
+import type { CalendarDate } from '../dates/calendar-date';
 import type { Attachment } from '../records/attachment';
 import type { Coach } from '../records/coach';
 import type { LogEntry } from '../records/log-entry';
 import type { CurrentReadings, Reading } from '../records/reading';
 import type { ServiceItem } from '../records/service-item';
+import { mapInBatches, type LongTask } from '../tasks/long-task';
 import type { Meter } from '../units';
 import {
   transferAttachmentSchema,

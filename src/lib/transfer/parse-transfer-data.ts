@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import { assertReadable } from '../archive/archive-error';
 import { assertSameNames, parseJson, parseValue } from '../archive/manifest';
-import { createSubtask, mapInBatches, type LongTask } from '../long-task';
+import { createSubtask, mapInBatches, type LongTask } from '../tasks/long-task';
 import {
   countTransferRecords,
   TRANSFER_DATA_NAME,

@@ -1,5 +1,5 @@
 import { sumSizes } from '../archive/manifest';
-import type { CalendarDate } from '../calendar-date';
+import type { CalendarDate } from '../dates/calendar-date';
 import type { Attachment } from '../records/attachment';
 import type { EntryType } from '../records/log-entry';
 

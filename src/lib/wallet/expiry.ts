@@ -1,5 +1,5 @@
-import { countDaysBetween, type CalendarDate } from '../calendar-date';
-import { formatDate } from '../date-format';
+import { countDaysBetween, type CalendarDate } from '../dates/calendar-date';
+import { formatDate } from '../format/date-format';
 
 export const EXPIRY_THRESHOLD_DAYS = 30;
 

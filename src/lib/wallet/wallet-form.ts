@@ -1,9 +1,9 @@
 import { z } from 'zod';
 
-import type { CalendarDate } from '../calendar-date';
-import { containsNumber } from './wallet-number';
+import type { CalendarDate } from '../dates/calendar-date';
 import type { AttachmentDraft } from '../records/attachment';
 import { walletItemFieldsSchema, type WalletItem, type WalletKind } from '../records/wallet-item';
+import { containsNumber } from './wallet-number';
 
 export interface WalletFormValues {
   kind: WalletKind;

@@ -1,7 +1,7 @@
-import type { CalendarDate } from '../calendar-date';
+import type { CalendarDate } from '../dates/calendar-date';
+import type { CardSide, WalletItem, WalletKind } from '../records/wallet-item';
 import { getExpiryStatus } from './expiry';
 import { describeMaskedNumber } from './wallet-number';
-import type { CardSide, WalletItem, WalletKind } from '../records/wallet-item';
 
 export const WALLET_KIND_LABELS = {
   emergency: { name: 'Emergency contact', section: 'Emergency contacts', number: 'Policy number' },

@@ -1,5 +1,5 @@
-import type { LongTask } from '@/lib/long-task';
 import type { Attachment } from '@/lib/records/attachment';
+import type { LongTask } from '@/lib/tasks/long-task';
 
 import type { OperationContext } from '../context';
 import type { MemberSource } from './write-archive';

@@ -1,5 +1,5 @@
 import { ArchiveError } from '@/lib/archive/archive-error';
-import { formatByteSize } from '@/lib/byte-size';
+import { formatByteSize } from '@/lib/format/byte-size';
 
 import type { OperationContext } from '../context';
 

@@ -1,5 +1,5 @@
 import { sumSizes } from '@/lib/archive/manifest';
-import { createSubtask, type LongTask } from '@/lib/long-task';
+import { createSubtask, type LongTask } from '@/lib/tasks/long-task';
 
 /** Runs `processMember` on each member in turn, and reports progress in proportion to their sizes. */
 export async function processMembers<Member extends { sizeBytes: number }>(

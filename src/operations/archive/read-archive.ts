@@ -6,7 +6,7 @@ import {
 } from '@/lib/archive/archive-error';
 import type { ListedMember } from '@/lib/archive/manifest';
 import { openZipReader, type ZipReader } from '@/lib/archive/zip-reader';
-import type { LongTask } from '@/lib/long-task';
+import type { LongTask } from '@/lib/tasks/long-task';
 import type { StoragePath } from '@/services/types';
 
 import type { OperationContext } from '../context';

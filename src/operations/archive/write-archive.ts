@@ -7,8 +7,8 @@ import {
   type ListedMember,
 } from '@/lib/archive/manifest';
 import { createZipWriter } from '@/lib/archive/zip-writer';
-import { buildFileName } from '@/lib/file-name';
-import { createSubtask, type LongTask } from '@/lib/long-task';
+import { buildFileName } from '@/lib/format/file-name';
+import { createSubtask, type LongTask } from '@/lib/tasks/long-task';
 import type { SequentialWriter, StoragePath } from '@/services/types';
 
 import { getToday, type OperationContext } from '../context';

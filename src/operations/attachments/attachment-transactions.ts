@@ -1,6 +1,10 @@
 /** Files are written before the transaction commits and removed after it, so no row lacks its file. */
 import { truncateWriteAheadLog, type SqlExecutor } from '@/db/database';
-import { listAttachments, listUnreferencedPaths, replaceAttachments } from '@/db/repos/attachments';
+import {
+  listAttachments,
+  listUnreferencedPaths,
+  replaceAttachments,
+} from '@/db/repos/attachments/attachments';
 import type { Attachment, AttachmentDraft, AttachmentParent } from '@/lib/records/attachment';
 
 import { runBestEffort, type OperationContext } from '../context';

@@ -1,5 +1,9 @@
-import { insertAttachments } from '@/db/repos/attachments';
-import { deleteAttachmentRow, findAttachment, updateAttachmentName } from '@/db/repos/documents';
+import { insertAttachments } from '@/db/repos/attachments/attachments';
+import {
+  deleteAttachmentRow,
+  findAttachment,
+  updateAttachmentName,
+} from '@/db/repos/attachments/documents';
 import type { AttachmentDraft } from '@/lib/records/attachment';
 
 import type { OperationContext } from '../context';

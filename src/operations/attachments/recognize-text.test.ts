@@ -1,5 +1,5 @@
-import { insertAttachments } from '@/db/repos/attachments';
-import { findUnrecognizedAttachment } from '@/db/repos/recognized-text';
+import { insertAttachments } from '@/db/repos/attachments/attachments';
+import { findUnrecognizedAttachment } from '@/db/repos/attachments/recognized-text';
 import { openTestLogbook, writeAttachmentDraft } from '@test/test-logbook';
 
 import { recognizeText } from './recognize-text';

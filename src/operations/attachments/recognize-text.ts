@@ -1,6 +1,6 @@
-import { updateRecognizedText } from '@/db/repos/recognized-text';
+import { updateRecognizedText } from '@/db/repos/attachments/recognized-text';
 import type { AttachmentDraft } from '@/lib/records/attachment';
-import { createTaskQueue } from '@/lib/task-queue';
+import { createTaskQueue } from '@/lib/tasks/task-queue';
 
 import type { OperationContext } from '../context';
 

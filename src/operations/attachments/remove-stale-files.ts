@@ -1,5 +1,5 @@
 import { ATTACHMENTS_DIRECTORY, EXPORTS_DIRECTORY, STAGING_DIRECTORY } from '@/constants/storage';
-import { listUnreferencedPaths } from '@/db/repos/attachments';
+import { listUnreferencedPaths } from '@/db/repos/attachments/attachments';
 
 import { runBestEffort, type OperationContext } from '../context';
 import { removeFiles } from './attachment-transactions';

@@ -1,6 +1,6 @@
 import { getBaseName } from '@/lib/attachments/attachment-name';
 import { getFileExtension } from '@/lib/attachments/file-type';
-import { buildFileName } from '@/lib/file-name';
+import { buildFileName } from '@/lib/format/file-name';
 import type { AttachmentDraft } from '@/lib/records/attachment';
 
 import type { OperationContext } from '../context';

@@ -1,6 +1,6 @@
 /** These dates are flags, not records: they describe this phone, so a backup does not hold them. */
 import type { BackupStatus } from '@/lib/backup/backup-reminder';
-import type { CalendarDate } from '@/lib/calendar-date';
+import type { CalendarDate } from '@/lib/dates/calendar-date';
 
 import { getToday, runBestEffort, type OperationContext } from '../context';
 

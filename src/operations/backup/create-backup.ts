@@ -1,10 +1,10 @@
 import { MAX_BACKUP_DATABASE_BYTES } from '@/constants/archive-limits';
-import { getDatabaseSize, getLogbookSummary, listAllAttachments } from '@/db/repos/backup';
+import { getDatabaseSize, getLogbookSummary, listAllAttachments } from '@/db/repos/archive/backup';
 import { ArchiveError, assertMemberSize } from '@/lib/archive/archive-error';
 import { BACKUP_FORMAT } from '@/lib/archive/archive-kind';
 import { BACKUP_DATABASE_NAME } from '@/lib/backup/backup-format';
 import { createEncryption, deriveBackupKey, SALT_BYTE_COUNT } from '@/lib/backup/backup-password';
-import { createSubtask, type LongTask } from '@/lib/long-task';
+import { createSubtask, type LongTask } from '@/lib/tasks/long-task';
 import type { StoragePath } from '@/services/types';
 
 import { createFileSource, locateAttachmentFiles } from '../archive/attachment-files';

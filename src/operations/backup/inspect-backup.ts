@@ -6,7 +6,7 @@ import {
   getLogbookSummary,
   hasOrphanedAttachment,
   listAllAttachments,
-} from '@/db/repos/backup';
+} from '@/db/repos/archive/backup';
 import { ArchiveError, assertReadable } from '@/lib/archive/archive-error';
 import { assertArchiveKind } from '@/lib/archive/archive-kind';
 import {
@@ -25,7 +25,7 @@ import {
   type LogbookSummary,
 } from '@/lib/backup/backup-format';
 import { deriveBackupKey, PasswordError } from '@/lib/backup/backup-password';
-import { createSubtask, type LongTask } from '@/lib/long-task';
+import { createSubtask, type LongTask } from '@/lib/tasks/long-task';
 
 import { verifyFileMembers, withZipReader } from '../archive/read-archive';
 import type { OperationContext } from '../context';

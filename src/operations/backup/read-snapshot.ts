@@ -11,7 +11,7 @@ import {
   scanTable,
   type TableDefinition,
   type TableRow,
-} from '@/db/repos/backup';
+} from '@/db/repos/archive/backup';
 import {
   ArchiveError,
   assertMemberSize,
@@ -20,7 +20,7 @@ import {
 } from '@/lib/archive/archive-error';
 import { BACKUP_DATABASE_NAME, type BackupManifest } from '@/lib/backup/backup-format';
 import { RECORD_TABLES } from '@/lib/backup/record-tables';
-import { createLongTask, type LongTask } from '@/lib/long-task';
+import { createLongTask, type LongTask } from '@/lib/tasks/long-task';
 import type { StoragePath } from '@/services/types';
 
 import { assertFreeSpace } from '../archive/free-space';

@@ -4,13 +4,13 @@ import {
   listAllAttachments,
   raiseLastReadingSequence,
   setAttachmentPath,
-} from '@/db/repos/backup';
-import { getLastReadingSequence } from '@/db/repos/readings';
+} from '@/db/repos/archive/backup';
+import { getLastReadingSequence } from '@/db/repos/readings/readings';
 import { insertRows } from '@/db/rows';
 import { sumSizes, type ListedMember } from '@/lib/archive/manifest';
 import { getAttachmentPath } from '@/lib/attachments/file-type';
-import { toCalendarDate } from '@/lib/calendar-date';
-import { createSubtask, type LongTask } from '@/lib/long-task';
+import { toCalendarDate } from '@/lib/dates/calendar-date';
+import { createSubtask, type LongTask } from '@/lib/tasks/long-task';
 import type { StoragePath } from '@/services/types';
 
 import { assertFreeSpace } from '../archive/free-space';

@@ -1,4 +1,4 @@
-import { findLogEntry } from '@/db/repos/log-entries';
+import { findLogEntry } from '@/db/repos/entries/log-entries';
 import { buildCoach, buildEntry, buildFuelEntry } from '@test/builders';
 import {
   addCoach,

@@ -1,8 +1,8 @@
 import { MAX_READING } from '@/constants/limits';
 import type { SqlExecutor } from '@/db/database';
 import { getLargestDistance, scaleCoachDistances } from '@/db/repos/coaches';
-import { upsertServiceItems } from '@/db/repos/service-items';
-import type { CalendarDate } from '@/lib/calendar-date';
+import { upsertServiceItems } from '@/db/repos/service/service-items';
+import type { CalendarDate } from '@/lib/dates/calendar-date';
 import type { Coach } from '@/lib/records/coach';
 import { preserveDistanceStatus } from '@/lib/service/preserve-status';
 import { getDistanceFactor, type DistanceUnit } from '@/lib/units';

@@ -1,4 +1,4 @@
-import { listCoachAttachments } from '@/db/repos/attachments';
+import { listCoachAttachments } from '@/db/repos/attachments/attachments';
 import { deleteCoachRow } from '@/db/repos/coaches';
 
 import { runDeletion } from '../attachments/attachment-transactions';

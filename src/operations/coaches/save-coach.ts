@@ -1,16 +1,16 @@
 import { runDryTransaction, type SqlExecutor } from '@/db/database';
 import { getCoach, upsertCoach } from '@/db/repos/coaches';
-import { moveFuelReadings } from '@/db/repos/readings';
+import { moveFuelReadings } from '@/db/repos/readings/readings';
 import type { ReadingChange } from '@/lib/readings/reading-change';
 import type { CorrectionCounts } from '@/lib/readings/reading-change-text';
 import { coachFieldsSchema, type Coach, type CoachFields } from '@/lib/records/coach';
 import { METERS, type Meter } from '@/lib/units';
 
 import { getToday, type OperationContext } from '../context';
-import { convertDistances } from './convert-distances';
 import { runReadingWrite } from '../readings/run-reading-write';
 import { recordManualReading, simulateReadingUpdate } from '../readings/update-reading';
 import { reclassifyDistances } from '../readings/write-readings';
+import { convertDistances } from './convert-distances';
 
 export interface CoachInput {
   /** Absent for a new coach. */

@@ -1,6 +1,6 @@
-import { listLogEntries } from '@/db/repos/log-entries';
-import { createLongTask, TaskCancelledError } from '@/lib/long-task';
+import { listLogEntries } from '@/db/repos/entries/log-entries';
 import { formatCsvHeader, formatCsvRows } from '@/lib/reports/csv-format';
+import { createLongTask, TaskCancelledError } from '@/lib/tasks/long-task';
 import { buildCompletion, buildEntry, buildFuelEntry } from '@test/builders';
 import { DRIVVO_CSV, FUELLY_FUEL_CSV, LUBELOGGER_SERVICE_CSV } from '@test/csv-fixtures';
 import {

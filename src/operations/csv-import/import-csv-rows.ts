@@ -3,14 +3,14 @@ import {
   deleteLogEntryRows,
   getCategorySpellings,
   listAttachmentsOfEntries,
-} from '@/db/repos/csv-import';
-import { listServiceItemsWithCompletions } from '@/db/repos/service-items';
+} from '@/db/repos/entries/csv-import';
+import { listServiceItemsWithCompletions } from '@/db/repos/service/service-items';
 import type { ImportedRow } from '@/lib/csv-import/convert/convert-rows';
 import { createServiceItemLinker } from '@/lib/csv-import/convert/link-service-items';
 import { ROW_BATCH_SIZE } from '@/lib/csv-import/limits';
-import { createSubtask, processInBatches, type LongTask } from '@/lib/long-task';
 import type { Attachment } from '@/lib/records/attachment';
 import { toCategoryKey, type LogEntryRecord } from '@/lib/records/log-entry';
+import { createSubtask, processInBatches, type LongTask } from '@/lib/tasks/long-task';
 
 import { runDeletion } from '../attachments/attachment-transactions';
 import type { OperationContext } from '../context';

@@ -1,7 +1,7 @@
 import type { SqlExecutor } from '@/db/database';
 import { getCoach } from '@/db/repos/coaches';
-import { findEngineFuelKind } from '@/db/repos/csv-import';
-import { findCurrentReading, listMeterEvents } from '@/db/repos/readings';
+import { findEngineFuelKind } from '@/db/repos/entries/csv-import';
+import { findCurrentReading, listMeterEvents } from '@/db/repos/readings/readings';
 import { getSettings } from '@/db/repos/settings';
 import { analyzeSource, type ImportAnalysis } from '@/lib/csv-import/analyze/analyze-source';
 import {
@@ -15,8 +15,8 @@ import {
 } from '@/lib/csv-import/convert/reading-increases';
 import { summarizeRows, type ImportSummary } from '@/lib/csv-import/convert/summarize-rows';
 import type { ImportChoices, ImportSource } from '@/lib/csv-import/types';
-import { createSubtask, type LongTask } from '@/lib/long-task';
 import type { Coach } from '@/lib/records/coach';
+import { createSubtask, type LongTask } from '@/lib/tasks/long-task';
 import { METERS } from '@/lib/units';
 
 import { getToday, type OperationContext } from '../context';

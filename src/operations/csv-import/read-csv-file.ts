@@ -1,7 +1,7 @@
 import { assertCsvSize } from '@/lib/csv-import/limits';
 import { readImportSource } from '@/lib/csv-import/read/read-import-source';
 import type { ImportSource } from '@/lib/csv-import/types';
-import type { LongTask } from '@/lib/long-task';
+import type { LongTask } from '@/lib/tasks/long-task';
 import type { PickedFile } from '@/services/types';
 
 import { removeTemporaryFile } from '../attachments/stage-attachment';

@@ -1,10 +1,10 @@
 import type { SqlExecutor } from '@/db/database';
-import { listEntriesOnDates } from '@/db/repos/csv-import';
+import { listEntriesOnDates } from '@/db/repos/entries/csv-import';
 import type { ImportedRow } from '@/lib/csv-import/convert/convert-rows';
 import { toEntryKey } from '@/lib/csv-import/convert/entry-key';
 import { ROW_BATCH_SIZE } from '@/lib/csv-import/limits';
 import type { ImportFormat } from '@/lib/csv-import/types';
-import { createSubtask, processInBatches, type LongTask } from '@/lib/long-task';
+import { createSubtask, processInBatches, type LongTask } from '@/lib/tasks/long-task';
 
 const DATES_PER_QUERY = 30;
 

@@ -1,5 +1,5 @@
 import { runDryTransaction, type SqlExecutor } from '@/db/database';
-import { deleteLogEntryRow, findLogEntry } from '@/db/repos/log-entries';
+import { deleteLogEntryRow, findLogEntry } from '@/db/repos/entries/log-entries';
 import type { ReadingChange } from '@/lib/readings/reading-change';
 import type { LogEntry } from '@/lib/records/log-entry';
 

@@ -1,5 +1,5 @@
 import type { SqlExecutor } from '@/db/database';
-import { upsertLogEntries } from '@/db/repos/log-entries';
+import { upsertLogEntries } from '@/db/repos/entries/log-entries';
 import { listEntryReadings } from '@/lib/readings/entry-readings';
 import type { Coach } from '@/lib/records/coach';
 import type { LogEntryRecord } from '@/lib/records/log-entry';

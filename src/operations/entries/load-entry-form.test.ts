@@ -1,5 +1,5 @@
 import { getCoach } from '@/db/repos/coaches';
-import { listUsedCategories } from '@/db/repos/entry-suggestions';
+import { listUsedCategories } from '@/db/repos/entries/entry-suggestions';
 import type { CoachFields } from '@/lib/records/coach';
 import type { LogEntryFields } from '@/lib/records/log-entry';
 import { buildEntry, buildFuelEntry } from '@test/builders';

@@ -1,12 +1,12 @@
 import type { SqlExecutor } from '@/db/database';
-import { listAttachments } from '@/db/repos/attachments';
+import { listAttachments } from '@/db/repos/attachments/attachments';
 import { getCoach } from '@/db/repos/coaches';
 import {
   findLastFuelChoice,
   listPlacesByPrefix,
   listRecentPlaces,
-} from '@/db/repos/entry-suggestions';
-import { findLogEntry } from '@/db/repos/log-entries';
+} from '@/db/repos/entries/entry-suggestions';
+import { findLogEntry } from '@/db/repos/entries/log-entries';
 import type { Coach } from '@/lib/records/coach';
 import type { EntryType } from '@/lib/records/log-entry';
 

@@ -1,4 +1,4 @@
-import { findLogEntry } from '@/db/repos/log-entries';
+import { findLogEntry } from '@/db/repos/entries/log-entries';
 import { buildEntry } from '@test/builders';
 import {
   addCoach,
@@ -8,9 +8,9 @@ import {
   type TestContext,
 } from '@test/test-logbook';
 
+import { removeStaleFiles } from '../attachments/remove-stale-files';
 import { deleteLogEntry } from './delete-log-entry';
 import { saveLogEntry } from './save-log-entry';
-import { removeStaleFiles } from '../attachments/remove-stale-files';
 
 let context: TestContext;
 let coachId: string;

@@ -1,6 +1,10 @@
 import { runDryTransaction, type SqlExecutor } from '@/db/database';
 import { getCoach } from '@/db/repos/coaches';
-import { findCategorySpelling, findLogEntry, upsertLogEntries } from '@/db/repos/log-entries';
+import {
+  findCategorySpelling,
+  findLogEntry,
+  upsertLogEntries,
+} from '@/db/repos/entries/log-entries';
 import type { ReadingChange } from '@/lib/readings/reading-change';
 import type { AttachmentDraft } from '@/lib/records/attachment';
 import {

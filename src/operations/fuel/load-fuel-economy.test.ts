@@ -1,18 +1,18 @@
 import fc from 'fast-check';
 
 import { getCoach } from '@/db/repos/coaches';
-import { listLogEntries } from '@/db/repos/log-entries';
-import { addDays } from '@/lib/calendar-date';
-import { ALL_TIME } from '@/lib/date-range';
+import { listLogEntries } from '@/db/repos/entries/log-entries';
+import { addDays } from '@/lib/dates/calendar-date';
+import { ALL_TIME } from '@/lib/dates/date-range';
 import { getFillEconomy } from '@/lib/fuel/fill-economy';
 import { calculateFuelEconomy } from '@/lib/fuel-economy';
 import { buildFuelEntry } from '@test/builders';
 import { addCoach, addEntry, openTestLogbook, type TestContext } from '@test/test-logbook';
 
-import { loadDraftEconomy, loadFillEconomies, loadFuelEconomy } from './load-fuel-economy';
 import { insertLogEntries } from '../entries/insert-log-entries';
 import { replaceMeter } from '../readings/replace-meter';
 import { appendReadings } from '../readings/write-readings';
+import { loadDraftEconomy, loadFillEconomies, loadFuelEconomy } from './load-fuel-economy';
 
 let context: TestContext;
 

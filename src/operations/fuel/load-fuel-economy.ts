@@ -1,8 +1,8 @@
 import type { SqlExecutor } from '@/db/database';
-import { findSegmentStartDate, listFills, type FillSequence } from '@/db/repos/fills';
-import { listMeterEvents, listReadingsOfEntry } from '@/db/repos/readings';
-import type { CalendarDate, DateRange } from '@/lib/calendar-date';
-import { closeRange } from '@/lib/date-range';
+import { findSegmentStartDate, listFills, type FillSequence } from '@/db/repos/entries/fills';
+import { listMeterEvents, listReadingsOfEntry } from '@/db/repos/readings/readings';
+import type { CalendarDate, DateRange } from '@/lib/dates/calendar-date';
+import { closeRange } from '@/lib/dates/date-range';
 import { ECONOMY_UNITS } from '@/lib/fuel/economy-format';
 import { getFillEconomy, type FillEconomy } from '@/lib/fuel/fill-economy';
 import {

@@ -1,5 +1,5 @@
 import { getCoach } from '@/db/repos/coaches';
-import type { LogCursor } from '@/db/repos/log-pages';
+import type { LogCursor } from '@/db/repos/entries/log-pages';
 import { EMPTY_LOG_FILTER, type LogFilter } from '@/lib/log/log-filter';
 import { formatLogCounts, toLogItems } from '@/lib/log/log-items';
 import { formatTotals } from '@/lib/money';

@@ -4,7 +4,7 @@ import {
   listEntryPage,
   sumMonthlyCosts,
   type LogCursor,
-} from '@/db/repos/log-pages';
+} from '@/db/repos/entries/log-pages';
 import { EMPTY_LOG_FILTER, toLogSelection, type LogFilter } from '@/lib/log/log-filter';
 import type { LogCounts, LogPageContent } from '@/lib/log/log-items';
 import type { Coach } from '@/lib/records/coach';

@@ -1,5 +1,5 @@
 import { runDryTransaction, type SqlExecutor } from '@/db/database';
-import { findReading } from '@/db/repos/readings';
+import { findReading } from '@/db/repos/readings/readings';
 import type { ReadingChange } from '@/lib/readings/reading-change';
 
 import type { OperationContext } from '../context';

@@ -1,6 +1,6 @@
 import type { SqlExecutor } from '@/db/database';
-import { listEntriesById, listReadingsBefore } from '@/db/repos/reading-history';
-import { findCurrentReading } from '@/db/repos/readings';
+import { listEntriesById, listReadingsBefore } from '@/db/repos/readings/reading-history';
+import { findCurrentReading } from '@/db/repos/readings/readings';
 import type { HistoryReading, ReadingCursor, ReadingPage } from '@/lib/readings/reading-history';
 import { getEntryHeadline } from '@/lib/records/log-entry';
 import type { Meter } from '@/lib/units';

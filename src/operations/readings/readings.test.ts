@@ -1,5 +1,5 @@
-import { findLogEntry } from '@/db/repos/log-entries';
-import { listMeterEvents } from '@/db/repos/readings';
+import { findLogEntry } from '@/db/repos/entries/log-entries';
+import { listMeterEvents } from '@/db/repos/readings/readings';
 import type { LogEntryFields } from '@/lib/records/log-entry';
 import { buildCompletion, buildFuelEntry, buildServiceItem } from '@test/builders';
 import {
@@ -12,11 +12,11 @@ import {
   type TestContext,
 } from '@test/test-logbook';
 
-import { deleteReading } from './delete-reading';
-import { previewReadingUpdate, updateReading } from './update-reading';
 import { deleteLogEntry, previewLogEntryDeletion } from '../entries/delete-log-entry';
 import { previewLogEntry, saveLogEntry } from '../entries/save-log-entry';
 import { saveServiceItem } from '../service/save-service-item';
+import { deleteReading } from './delete-reading';
+import { previewReadingUpdate, updateReading } from './update-reading';
 
 let context: TestContext;
 let coachId: string;

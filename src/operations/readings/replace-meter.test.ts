@@ -1,4 +1,4 @@
-import { listMeterEvents } from '@/db/repos/readings';
+import { listMeterEvents } from '@/db/repos/readings/readings';
 import { buildCompletion, buildEntry, TODAY } from '@test/builders';
 import {
   addCoach,

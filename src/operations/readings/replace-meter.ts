@@ -1,5 +1,5 @@
-import { findCurrentReading } from '@/db/repos/readings';
-import type { CalendarDate } from '@/lib/calendar-date';
+import { findCurrentReading } from '@/db/repos/readings/readings';
+import type { CalendarDate } from '@/lib/dates/calendar-date';
 import { readingField } from '@/lib/records/fields';
 
 import { getToday, type OperationContext } from '../context';

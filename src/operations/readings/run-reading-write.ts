@@ -1,6 +1,6 @@
 import type { SqlExecutor } from '@/db/database';
 import { getCoach } from '@/db/repos/coaches';
-import { getCurrentReadings } from '@/db/repos/readings';
+import { getCurrentReadings } from '@/db/repos/readings/readings';
 import { listCoachMeters } from '@/lib/readings/meter-labels';
 import { detectReadingChange, type ReadingChange } from '@/lib/readings/reading-change';
 

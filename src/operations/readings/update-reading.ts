@@ -1,16 +1,16 @@
 import { runDryTransaction, type SqlExecutor } from '@/db/database';
 import { getCoach } from '@/db/repos/coaches';
-import { countCorrectedEntryReadings, findCurrentReading } from '@/db/repos/readings';
-import type { CalendarDate } from '@/lib/calendar-date';
+import { countCorrectedEntryReadings, findCurrentReading } from '@/db/repos/readings/readings';
+import type { CalendarDate } from '@/lib/dates/calendar-date';
 import { detectReadingChange, type ReadingChange } from '@/lib/readings/reading-change';
 import { readingField } from '@/lib/records/fields';
 import type { ScheduledItem } from '@/lib/service/schedule';
 import type { Meter } from '@/lib/units';
 
 import { getToday, type OperationContext } from '../context';
-import { appendReadings } from './write-readings';
 import { loadServiceSchedule } from '../service/load-service-schedule';
 import { lowerEstimates } from '../service/lower-estimates';
+import { appendReadings } from './write-readings';
 
 export interface ReadingUpdate {
   coachId: string;

@@ -1,8 +1,12 @@
 import fc from 'fast-check';
 
 import { getCoach } from '@/db/repos/coaches';
-import { findCurrentReading, listMeterEvents, listMeterReadings } from '@/db/repos/readings';
-import { addDays } from '@/lib/calendar-date';
+import {
+  findCurrentReading,
+  listMeterEvents,
+  listMeterReadings,
+} from '@/db/repos/readings/readings';
+import { addDays } from '@/lib/dates/calendar-date';
 import { classifyReading } from '@/lib/readings/meter-history';
 import type { CoachFields } from '@/lib/records/coach';
 import { buildCompletion, buildFuelEntry, TODAY } from '@test/builders';
@@ -15,11 +19,11 @@ import {
   type TestContext,
 } from '@test/test-logbook';
 
+import { saveCoach } from '../coaches/save-coach';
+import { deleteLogEntry } from '../entries/delete-log-entry';
 import { deleteReading } from './delete-reading';
 import { replaceMeter } from './replace-meter';
 import { updateReading } from './update-reading';
-import { saveCoach } from '../coaches/save-coach';
-import { deleteLogEntry } from '../entries/delete-log-entry';
 
 const stepArbitrary = fc.record({
   kind: fc.constantFrom(

@@ -8,7 +8,7 @@ import {
   listReadingsAbove,
   listReadingsOfEntry,
   upsertReadings,
-} from '@/db/repos/readings';
+} from '@/db/repos/readings/readings';
 import { listEntryReadings } from '@/lib/readings/entry-readings';
 import { classifyReading, type MeterEvent } from '@/lib/readings/meter-history';
 import type { Coach } from '@/lib/records/coach';

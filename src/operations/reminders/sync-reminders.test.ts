@@ -1,5 +1,5 @@
-import { deleteServiceItem } from '@/db/repos/service-items';
-import { addDays } from '@/lib/calendar-date';
+import { deleteServiceItem } from '@/db/repos/service/service-items';
+import { addDays } from '@/lib/dates/calendar-date';
 import type { ServiceItemFields } from '@/lib/records/service-item';
 import { buildCompletion, TODAY } from '@test/builders';
 import type { FakeNotifier } from '@test/fakes/fake-notifier';

@@ -1,5 +1,5 @@
 import { listCoaches } from '@/db/repos/coaches';
-import { setNotifiedStatus } from '@/db/repos/service-items';
+import { setNotifiedStatus } from '@/db/repos/service/service-items';
 import { getSettings } from '@/db/repos/settings';
 import { listExpiringWalletItems } from '@/db/repos/wallet-items';
 import { planExpiryReminders } from '@/lib/reminders/expiry-reminders';

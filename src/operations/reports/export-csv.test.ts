@@ -4,18 +4,18 @@ import fc from 'fast-check';
 import Papa from 'papaparse';
 
 import { getCoach } from '@/db/repos/coaches';
-import { addDays } from '@/lib/calendar-date';
-import { ALL_TIME } from '@/lib/date-range';
-import { createLongTask, TaskCancelledError } from '@/lib/long-task';
+import { addDays } from '@/lib/dates/calendar-date';
+import { ALL_TIME } from '@/lib/dates/date-range';
 import type { Coach } from '@/lib/records/coach';
 import { ENTRY_TYPES, type LogEntryFields } from '@/lib/records/log-entry';
 import type { ReportFilter } from '@/lib/reports/report';
+import { createLongTask, TaskCancelledError } from '@/lib/tasks/long-task';
 import { buildEntry } from '@test/builders';
 import { addCoach, openTestLogbook, type TestContext } from '@test/test-logbook';
 
+import { insertLogEntries } from '../entries/insert-log-entries';
 import { exportCsv } from './export-csv';
 import { loadReport } from './load-report';
-import { insertLogEntries } from '../entries/insert-log-entries';
 
 const NO_FILTER: ReportFilter = { range: ALL_TIME, categoryKeys: [] };
 

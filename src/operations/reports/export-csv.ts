@@ -1,12 +1,12 @@
 import { listEntryBatch, listEntryGroups } from '@/db/repos/reports';
-import type { DateRange } from '@/lib/calendar-date';
-import { buildFileName } from '@/lib/file-name';
-import type { LongTask } from '@/lib/long-task';
+import type { DateRange } from '@/lib/dates/calendar-date';
+import { buildFileName } from '@/lib/format/file-name';
 import type { Coach } from '@/lib/records/coach';
 import type { LogEntry } from '@/lib/records/log-entry';
 import { formatCsvHeader, formatCsvRows } from '@/lib/reports/csv-format';
 import type { ReportFilter } from '@/lib/reports/report';
 import { sumField } from '@/lib/reports/spending';
+import type { LongTask } from '@/lib/tasks/long-task';
 import type { StoragePath } from '@/services/types';
 
 import type { OperationContext } from '../context';

@@ -1,9 +1,9 @@
 import { getCoach } from '@/db/repos/coaches';
-import { addDays } from '@/lib/calendar-date';
-import { createLongTask } from '@/lib/long-task';
+import { addDays } from '@/lib/dates/calendar-date';
 import type { HistoryOptions } from '@/lib/pdf-history/service-history';
 import type { AttachmentDraft } from '@/lib/records/attachment';
 import type { LogEntryFields } from '@/lib/records/log-entry';
+import { createLongTask } from '@/lib/tasks/long-task';
 import { buildEntry } from '@test/builders';
 import {
   addCoach,
@@ -14,8 +14,8 @@ import {
   type TestContext,
 } from '@test/test-logbook';
 
-import { exportPdfHistory } from './export-pdf-history';
 import { replaceMeter } from '../readings/replace-meter';
+import { exportPdfHistory } from './export-pdf-history';
 
 let context: TestContext;
 let coachId: string;

@@ -1,9 +1,8 @@
 import type { SqlExecutor } from '@/db/database';
-import { listLogEntries, sumEntryCosts } from '@/db/repos/log-entries';
-import { listMeterEvents } from '@/db/repos/readings';
+import { listLogEntries, sumEntryCosts } from '@/db/repos/entries/log-entries';
+import { listMeterEvents } from '@/db/repos/readings/readings';
 import { listMaintenanceAttachments } from '@/db/repos/reports';
-import { buildFileName } from '@/lib/file-name';
-import { createSubtask, type LongTask } from '@/lib/long-task';
+import { buildFileName } from '@/lib/format/file-name';
 import { getPageSize, renderHistoryDocument } from '@/lib/pdf-history/history-document';
 import {
   MAX_HISTORY_PHOTOS,
@@ -16,6 +15,7 @@ import { isImage, type Attachment } from '@/lib/records/attachment';
 import type { Coach } from '@/lib/records/coach';
 import type { LogEntry } from '@/lib/records/log-entry';
 import { sumField } from '@/lib/reports/spending';
+import { createSubtask, type LongTask } from '@/lib/tasks/long-task';
 import type { StoragePath } from '@/services/types';
 
 import { getToday, runBestEffort, type OperationContext } from '../context';

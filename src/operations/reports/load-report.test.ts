@@ -1,13 +1,13 @@
 import { getCoach } from '@/db/repos/coaches';
-import { ALL_TIME } from '@/lib/date-range';
+import { ALL_TIME } from '@/lib/dates/date-range';
 import type { Coach } from '@/lib/records/coach';
 import type { EntryType, LogEntryFields } from '@/lib/records/log-entry';
 import { calculateDistanceCost, type ReportFilter } from '@/lib/reports/report';
 import { buildEntry, buildFuelEntry } from '@test/builders';
 import { addCoach, addEntry, openTestLogbook, type TestContext } from '@test/test-logbook';
 
-import { loadReport } from './load-report';
 import { replaceMeter } from '../readings/replace-meter';
+import { loadReport } from './load-report';
 
 const MARCH = { from: '2026-03-01', to: '2026-03-31' };
 

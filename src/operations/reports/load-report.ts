@@ -5,9 +5,9 @@ import {
   listEntryGroups,
   listMonthTotals,
 } from '@/db/repos/reports';
-import { addDays, type DateRange } from '@/lib/calendar-date';
+import { addDays, type DateRange } from '@/lib/dates/calendar-date';
 import { roundReading } from '@/lib/decimal';
-import type { EntryFilter } from '@/lib/entry-filter';
+import type { EntryFilter } from '@/lib/entries/entry-filter';
 import { sumByCurrency } from '@/lib/money';
 import type { Coach } from '@/lib/records/coach';
 import type { Report, ReportFilter, Travel } from '@/lib/reports/report';

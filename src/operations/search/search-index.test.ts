@@ -1,9 +1,9 @@
 import fs from 'node:fs';
 import path from 'node:path';
 
-import { insertAttachments } from '@/db/repos/attachments';
-import { upsertLogEntries } from '@/db/repos/log-entries';
-import { updateRecognizedText } from '@/db/repos/recognized-text';
+import { insertAttachments } from '@/db/repos/attachments/attachments';
+import { updateRecognizedText } from '@/db/repos/attachments/recognized-text';
+import { upsertLogEntries } from '@/db/repos/entries/log-entries';
 import type { AttachmentDraft } from '@/lib/records/attachment';
 import type { LogEntryFields } from '@/lib/records/log-entry';
 import { buildEntry } from '@test/builders';

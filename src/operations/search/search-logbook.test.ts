@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { insertAttachments } from '@/db/repos/attachments';
+import { insertAttachments } from '@/db/repos/attachments/attachments';
 import type { LogEntryFields } from '@/lib/records/log-entry';
 import { MATCH_END, MATCH_START } from '@/lib/search/marked-text';
 import { buildEntry } from '@test/builders';

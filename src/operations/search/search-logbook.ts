@@ -4,7 +4,7 @@ import {
   searchContacts,
   searchEntries,
   searchWalletItems,
-} from '@/db/repos/search';
+} from '@/db/repos/search/search';
 import { toMatchQuery } from '@/lib/search/match-query';
 import {
   SEARCH_SECTIONS,

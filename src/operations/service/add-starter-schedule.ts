@@ -2,8 +2,8 @@ import type { StarterSchedule } from '@/lib/service/starter-form';
 import { METERS } from '@/lib/units';
 
 import { getToday, type OperationContext } from '../context';
-import { writeServiceItem } from './save-service-item';
 import { recordManualReading } from '../readings/update-reading';
+import { writeServiceItem } from './save-service-item';
 
 /** Adds the items and the first readings that they count from, or none of them. */
 export function addStarterSchedule(

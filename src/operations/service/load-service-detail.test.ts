@@ -8,9 +8,9 @@ import {
   type TestContext,
 } from '@test/test-logbook';
 
-import { loadServiceDetail } from './load-service-detail';
 import { replaceMeter } from '../readings/replace-meter';
 import { updateReading } from '../readings/update-reading';
+import { loadServiceDetail } from './load-service-detail';
 
 let context: TestContext;
 let coachId: string;

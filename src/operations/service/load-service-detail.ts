@@ -1,8 +1,12 @@
 import type { SqlExecutor } from '@/db/database';
 import { getCoach } from '@/db/repos/coaches';
-import { countCompletions, findUsageSpan, listCompletions } from '@/db/repos/service-detail';
-import { findServiceItem } from '@/db/repos/service-items';
-import { addDays, type CalendarDate } from '@/lib/calendar-date';
+import {
+  countCompletions,
+  findUsageSpan,
+  listCompletions,
+} from '@/db/repos/service/service-detail';
+import { findServiceItem } from '@/db/repos/service/service-items';
+import { addDays, type CalendarDate } from '@/lib/dates/calendar-date';
 import type { CurrentReadings } from '@/lib/records/reading';
 import { FORECAST_WINDOW_DAYS, forecastDueDate } from '@/lib/service/forecast';
 import { isBaselineReplacedBy, type ServiceDetail } from '@/lib/service/service-detail';

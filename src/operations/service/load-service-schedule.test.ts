@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
-import { findLogEntry } from '@/db/repos/log-entries';
-import { deleteServiceItem } from '@/db/repos/service-items';
+import { findLogEntry } from '@/db/repos/entries/log-entries';
+import { deleteServiceItem } from '@/db/repos/service/service-items';
 import type { LogEntryFields } from '@/lib/records/log-entry';
 import { buildCompletion, buildEntry, buildServiceItem, TODAY } from '@test/builders';
 import {
@@ -14,9 +14,9 @@ import {
   type TestContext,
 } from '@test/test-logbook';
 
-import { saveServiceItem } from './save-service-item';
 import { deleteLogEntry } from '../entries/delete-log-entry';
 import { previewLogEntry, saveLogEntry } from '../entries/save-log-entry';
+import { saveServiceItem } from './save-service-item';
 
 let context: TestContext;
 let coachId: string;

@@ -1,7 +1,7 @@
 import type { SqlExecutor } from '@/db/database';
-import { getCurrentReadings, listMeterEvents } from '@/db/repos/readings';
-import { listServiceItemsWithCompletions } from '@/db/repos/service-items';
-import type { CalendarDate } from '@/lib/calendar-date';
+import { getCurrentReadings, listMeterEvents } from '@/db/repos/readings/readings';
+import { listServiceItemsWithCompletions } from '@/db/repos/service/service-items';
+import type { CalendarDate } from '@/lib/dates/calendar-date';
 import type { Coach } from '@/lib/records/coach';
 import { resolveBaseline } from '@/lib/service/baseline';
 import { scheduleItem, type ServiceSchedule } from '@/lib/service/schedule';

@@ -1,4 +1,4 @@
-import { findCurrentReading } from '@/db/repos/readings';
+import { findCurrentReading } from '@/db/repos/readings/readings';
 import { listBaselineWarnings } from '@/lib/service/baseline-warnings';
 import { buildCoach, buildFuelEntry, TODAY } from '@test/builders';
 import {

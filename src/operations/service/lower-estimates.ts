@@ -1,6 +1,6 @@
 import type { SqlExecutor } from '@/db/database';
-import { findCurrentReading, listMeterEvents } from '@/db/repos/readings';
-import { listServiceItems, upsertServiceItems } from '@/db/repos/service-items';
+import { findCurrentReading, listMeterEvents } from '@/db/repos/readings/readings';
+import { listServiceItems, upsertServiceItems } from '@/db/repos/service/service-items';
 import { roundReading } from '@/lib/decimal';
 import { classifyReading } from '@/lib/readings/meter-history';
 import { BASELINE_FIELDS, getTypedReading } from '@/lib/records/service-item';

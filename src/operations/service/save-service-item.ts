@@ -1,10 +1,10 @@
 import type { SqlExecutor } from '@/db/database';
-import { getLastReadingSequence } from '@/db/repos/readings';
+import { getLastReadingSequence } from '@/db/repos/readings/readings';
 import {
   findServiceItem,
   renameCompletedItems,
   upsertServiceItems,
-} from '@/db/repos/service-items';
+} from '@/db/repos/service/service-items';
 import {
   serviceItemFieldsSchema,
   type ServiceItem,

@@ -1,14 +1,18 @@
 import { MAX_TRANSFER_DATA_BYTES } from '@/constants/archive-limits';
 import type { SqlExecutor } from '@/db/database';
+import {
+  listCoachFiles,
+  listCoachMeterEvents,
+  listReadingsOfEntries,
+} from '@/db/repos/archive/transfer';
 import { getCoach } from '@/db/repos/coaches';
-import { listLogEntries } from '@/db/repos/log-entries';
-import { getCurrentReadings } from '@/db/repos/readings';
-import { listServiceItems } from '@/db/repos/service-items';
-import { listCoachFiles, listCoachMeterEvents, listReadingsOfEntries } from '@/db/repos/transfer';
+import { listLogEntries } from '@/db/repos/entries/log-entries';
+import { getCurrentReadings } from '@/db/repos/readings/readings';
+import { listServiceItems } from '@/db/repos/service/service-items';
 import { assertMemberSize } from '@/lib/archive/archive-error';
 import { TRANSFER_FORMAT } from '@/lib/archive/archive-kind';
 import { encodeJson } from '@/lib/archive/manifest';
-import { createSubtask, type LongTask } from '@/lib/long-task';
+import { createSubtask, type LongTask } from '@/lib/tasks/long-task';
 import {
   buildTransferData,
   getMemberName,

@@ -1,9 +1,9 @@
-import { insertAttachments } from '@/db/repos/attachments';
+import { insertAttachments } from '@/db/repos/attachments/attachments';
 import { assertReadable } from '@/lib/archive/archive-error';
 import { sumSizes, type ListedMember } from '@/lib/archive/manifest';
 import { getAttachmentPath } from '@/lib/attachments/file-type';
-import { createSubtask, type LongTask } from '@/lib/long-task';
 import type { Attachment } from '@/lib/records/attachment';
+import { createSubtask, type LongTask } from '@/lib/tasks/long-task';
 
 import { assertFreeSpace } from '../archive/free-space';
 import { extractFiles } from '../archive/read-archive';

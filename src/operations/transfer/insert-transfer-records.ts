@@ -1,12 +1,12 @@
 import type { SqlExecutor } from '@/db/database';
 import { upsertCoach } from '@/db/repos/coaches';
-import { upsertLogEntries } from '@/db/repos/log-entries';
-import { getLastReadingSequence } from '@/db/repos/readings';
-import { upsertServiceItems } from '@/db/repos/service-items';
-import { createSubtask, processInBatches, type LongTask } from '@/lib/long-task';
+import { upsertLogEntries } from '@/db/repos/entries/log-entries';
+import { getLastReadingSequence } from '@/db/repos/readings/readings';
+import { upsertServiceItems } from '@/db/repos/service/service-items';
 import { getEntryMeter } from '@/lib/readings/entry-readings';
 import type { Coach } from '@/lib/records/coach';
 import type { NewReading } from '@/lib/records/reading';
+import { createSubtask, processInBatches, type LongTask } from '@/lib/tasks/long-task';
 import type { TransferData, TransferEntry } from '@/lib/transfer/transfer-format';
 import { METERS, type Meter } from '@/lib/units';
 

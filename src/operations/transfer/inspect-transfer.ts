@@ -2,7 +2,7 @@ import { MAX_ARCHIVE_INDEX_BYTES, MAX_TRANSFER_DATA_BYTES } from '@/constants/ar
 import { assertMemberSize, assertReadable } from '@/lib/archive/archive-error';
 import { assertArchiveKind } from '@/lib/archive/archive-kind';
 import { assertMembersListed, MANIFEST_NAME, parseJson } from '@/lib/archive/manifest';
-import { createSubtask, type LongTask } from '@/lib/long-task';
+import { createSubtask, type LongTask } from '@/lib/tasks/long-task';
 import { parseTransferData } from '@/lib/transfer/parse-transfer-data';
 import {
   TRANSFER_DATA_NAME,

@@ -1,5 +1,5 @@
 import { findWalletItem } from '@/db/repos/wallet-items';
-import { addDays } from '@/lib/calendar-date';
+import { addDays } from '@/lib/dates/calendar-date';
 import { addWalletItem } from '@test/personal-records';
 import {
   addCoach,
@@ -9,9 +9,9 @@ import {
   type TestContext,
 } from '@test/test-logbook';
 
-import { deleteWalletItem } from './write-wallet-item';
 import { syncReminders } from '../reminders/sync-reminders';
 import { searchLogbook } from '../search/search-logbook';
+import { deleteWalletItem } from './write-wallet-item';
 
 let context: TestContext;
 

@@ -8,8 +8,8 @@ import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 
-import { imageEncoder } from './image-encoder';
-import { pickers } from './pickers';
+import { imageEncoder } from './media/image-encoder';
+import { pickers } from './media/pickers';
 import { printer } from './printer';
 import { sharing } from './sharing';
 

@@ -9,9 +9,9 @@ import { Platform } from 'react-native';
 
 import type { CameraHandle } from '@/services/types';
 
-import { camera } from './camera';
-import { DatePickerDialog } from './date-picker-dialog';
-import { DatePickerSheet } from './date-picker-sheet';
+import { DatePickerDialog } from './date-picker/date-picker-dialog';
+import { DatePickerSheet } from './date-picker/date-picker-sheet';
+import { camera } from './media/camera';
 import { createNativeServices } from './native-services';
 
 jest.mock('@react-native-async-storage/async-storage', () => ({}));

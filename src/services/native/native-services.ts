@@ -5,22 +5,22 @@ import { Platform } from 'react-native';
 
 import type { Services } from '@/services/types';
 
-import { camera } from './camera';
 import { cryptography } from './cryptography';
-import { databaseDriver } from './database-driver';
-import { DatePickerDialog } from './date-picker-dialog';
-import { DatePickerSheet } from './date-picker-sheet';
+import { DatePickerDialog } from './date-picker/date-picker-dialog';
+import { DatePickerSheet } from './date-picker/date-picker-sheet';
 import { deviceLock } from './device-lock';
-import { fileStorage } from './file-storage';
 import { haptics } from './haptics';
-import { imageEncoder } from './image-encoder';
 import { links } from './links';
+import { camera } from './media/camera';
+import { imageEncoder } from './media/image-encoder';
+import { pickers } from './media/pickers';
+import { textRecognizer } from './media/text-recognizer';
 import { createNotifier } from './notifier';
-import { pickers } from './pickers';
 import { printer } from './printer';
 import { getRegion } from './region';
 import { sharing } from './sharing';
-import { textRecognizer } from './text-recognizer';
+import { databaseDriver } from './storage/database-driver';
+import { fileStorage } from './storage/file-storage';
 
 /** Call it once, before the first render. The splash screen then stays until `splashScreen.hide`. */
 export function createNativeServices(): Services {

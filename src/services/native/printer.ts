@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 
 import type { Printer } from '@/services/types';
 
-import { prepareTargetFile } from './storage-path';
+import { prepareTargetFile } from './storage/storage-path';
 
 const MARGIN_POINTS = 36;
 

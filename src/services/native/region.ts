@@ -1,6 +1,6 @@
 import { getLocales, type Locale } from 'expo-localization';
 
-import { formatNumber } from '@/lib/number-format';
+import { formatNumber } from '@/lib/format/number-format';
 import type { Region } from '@/services/types';
 
 /**

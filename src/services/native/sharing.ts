@@ -5,7 +5,7 @@ import { Platform } from 'react-native';
 
 import type { Sharing, StoragePath } from '@/services/types';
 
-import { getStorageUri } from './storage-path';
+import { getStorageUri } from './storage/storage-path';
 
 const FLAG_GRANT_READ_URI_PERMISSION = 1;
 

@@ -1,5 +1,5 @@
 /** A small logbook that uses every table, entry type and kind of reading. */
-import { deleteServiceItem } from '@/db/repos/service-items';
+import { deleteServiceItem } from '@/db/repos/service/service-items';
 import type { OperationContext } from '@/operations/context';
 import { replaceMeter } from '@/operations/readings/replace-meter';
 import { updateReading } from '@/operations/readings/update-reading';

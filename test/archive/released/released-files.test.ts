@@ -4,7 +4,7 @@ import path from 'node:path';
 
 import { unzipSync } from 'fflate';
 
-import { listCoachAttachments } from '@/db/repos/attachments';
+import { listCoachAttachments } from '@/db/repos/attachments/attachments';
 import type { TransferManifest } from '@/lib/transfer/transfer-format';
 
 import { loadSchedule, openTestLogbook } from '../../test-logbook';

@@ -6,7 +6,7 @@ import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
 
-import { listCoachAttachments } from '@/db/repos/attachments';
+import { listCoachAttachments } from '@/db/repos/attachments/attachments';
 
 import { createFakeServices } from '../../fakes/fake-services';
 import { openTestLogbook } from '../../test-logbook';

@@ -1,5 +1,5 @@
 import { NumberField } from '@/components/forms/number-field';
-import { formatNumber } from '@/lib/number-format';
+import { formatNumber } from '@/lib/format/number-format';
 import { getEntryMeter } from '@/lib/readings/entry-readings';
 import { getMeterLabel } from '@/lib/readings/meter-labels';
 import { getMeterUnit, type Meter } from '@/lib/units';

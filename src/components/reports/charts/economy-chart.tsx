@@ -4,7 +4,7 @@ import { LineChart } from 'react-native-gifted-charts';
 import { spacing } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';
 import { useTheme } from '@/hooks/use-theme';
-import { formatDate } from '@/lib/date-format';
+import { formatDate } from '@/lib/format/date-format';
 import type { FuelSegment } from '@/lib/fuel-economy';
 import { listTrendPoints } from '@/lib/reports/chart-series';
 

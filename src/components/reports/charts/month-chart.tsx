@@ -2,8 +2,8 @@ import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 
 import { useFormat } from '@/hooks/use-format';
 import { useTheme } from '@/hooks/use-theme';
-import { formatMonth } from '@/lib/date-format';
-import { formatMonthAbbreviation } from '@/lib/date-range';
+import { formatMonthAbbreviation } from '@/lib/dates/date-range';
+import { formatMonth } from '@/lib/format/date-format';
 import { roundUpAxisValue } from '@/lib/reports/chart-series';
 import { formatCompactMoney } from '@/lib/reports/report-format';
 import type { MonthTotal } from '@/lib/reports/spending';

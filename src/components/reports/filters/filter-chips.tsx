@@ -5,7 +5,7 @@ import { Chip } from '@/components/ui/chip';
 import { ChipRow } from '@/components/ui/chip-row';
 import { useFormat } from '@/hooks/use-format';
 import { useToday } from '@/hooks/use-today';
-import { formatDateRange, isSameRange, listRangePresets } from '@/lib/date-range';
+import { formatDateRange, isSameRange, listRangePresets } from '@/lib/dates/date-range';
 import type { ReportFilter } from '@/lib/reports/report';
 
 interface FilterChipsProps {

@@ -2,7 +2,7 @@ import { ListRow } from '@/components/ui/list-row';
 import { RowGroup } from '@/components/ui/row-group';
 import { SectionHeader } from '@/components/ui/section-header';
 import { useFormat } from '@/hooks/use-format';
-import { formatDate } from '@/lib/date-format';
+import { formatDate } from '@/lib/format/date-format';
 import { listBaselineReadings, type ServiceDetail } from '@/lib/service/service-detail';
 
 /** What the item counts from, and where that came from. */

@@ -4,7 +4,7 @@ import { AttachmentCount } from '@/components/log/attachment-count';
 import { EntryBadges } from '@/components/log/entry-badges';
 import { ListRow } from '@/components/ui/list-row';
 import { useFormat } from '@/hooks/use-format';
-import { formatDate } from '@/lib/date-format';
+import { formatDate } from '@/lib/format/date-format';
 import { listEntryFlags } from '@/lib/log/entry-text';
 import type { LogEntry } from '@/lib/records/log-entry';
 import type { ServiceDetail } from '@/lib/service/service-detail';

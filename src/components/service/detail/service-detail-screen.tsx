@@ -6,8 +6,8 @@ import { IconButton } from '@/components/ui/icon-button';
 import { NotesSection } from '@/components/ui/notes-section';
 import { PendingScreen } from '@/components/ui/pending-screen';
 import { Screen } from '@/components/ui/screen';
+import { useSelectCoach } from '@/hooks/coaches/use-selected-coach';
 import { useServiceDetail } from '@/hooks/service/use-service-queries';
-import { useSelectCoach } from '@/hooks/use-selected-coach';
 
 import { MissingItemScreen } from '../missing-item-screen';
 import { BaselineBanners } from './baseline-banners';

@@ -7,7 +7,7 @@ import { SERVICE_STATUS_APPEARANCE } from '@/constants/appearance';
 import { spacing } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';
 import { useToday } from '@/hooks/use-today';
-import { formatAge, formatDate } from '@/lib/date-format';
+import { formatAge, formatDate } from '@/lib/format/date-format';
 import { formatForecast } from '@/lib/service/forecast';
 import type { ServiceDetail } from '@/lib/service/service-detail';
 import { formatRemaining } from '@/lib/service/trigger-text';

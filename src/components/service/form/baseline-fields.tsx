@@ -9,7 +9,7 @@ import { Card } from '@/components/ui/card';
 import { SectionHeader } from '@/components/ui/section-header';
 import type { ItemForm } from '@/hooks/service/use-item-form';
 import { useFormat } from '@/hooks/use-format';
-import { formatDate } from '@/lib/date-format';
+import { formatDate } from '@/lib/format/date-format';
 import { getMeterLabel, listCoachMeters } from '@/lib/readings/meter-labels';
 import { BASELINE_FIELDS } from '@/lib/records/service-item';
 import { getEstimatedBaseline, type ItemFormContext } from '@/lib/service/item-form';

@@ -6,11 +6,11 @@ import { goBack } from '@/components/nav/go-back';
 import { Banner } from '@/components/ui/banner';
 import { Note } from '@/components/ui/note';
 import { useToast } from '@/context/toast';
+import { useZodForm } from '@/hooks/forms/use-zod-form';
 import { useOfferNotifications } from '@/hooks/notifications/use-offer-notifications';
 import { useAddStarterSchedule } from '@/hooks/service/use-service-mutations';
 import { useFormat } from '@/hooks/use-format';
 import { useToday } from '@/hooks/use-today';
-import { useZodForm } from '@/hooks/use-zod-form';
 import type { Coach } from '@/lib/records/coach';
 import {
   createStarterSchema,

@@ -9,11 +9,11 @@ import { ProgressSheet } from '@/components/ui/progress-sheet';
 import { Screen } from '@/components/ui/screen';
 import { SectionHeader } from '@/components/ui/section-header';
 import { useToast } from '@/context/toast';
+import { useCoaches } from '@/hooks/coaches/use-coaches';
 import { useOfferNotifications } from '@/hooks/notifications/use-offer-notifications';
 import { useTransferImport } from '@/hooks/transfer/use-transfer-import';
-import { useCoaches } from '@/hooks/use-coaches';
-import { toCalendarDate } from '@/lib/calendar-date';
-import { formatDate } from '@/lib/date-format';
+import { toCalendarDate } from '@/lib/dates/calendar-date';
+import { formatDate } from '@/lib/format/date-format';
 import { isSameVin } from '@/lib/transfer/vin';
 import type { VerifiedTransfer } from '@/operations/transfer/inspect-transfer';
 

@@ -1,7 +1,7 @@
 /** Finds what a file does not say, and prefills the answers. */
-import { createSubtask, processInBatches, type LongTask } from '../../long-task';
-import { getDecimalSeparator } from '../../number-format';
+import { getDecimalSeparator } from '../../format/number-format';
 import type { FuelKind } from '../../records/log-entry';
+import { createSubtask, processInBatches, type LongTask } from '../../tasks/long-task';
 import type { DistanceUnit } from '../../units';
 import { getLocaleDateOrder } from '../cells/dates';
 import { toWords } from '../cells/words';

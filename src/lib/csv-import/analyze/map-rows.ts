@@ -1,5 +1,5 @@
 /** Translates the tables of any format into rows of the shared fields. */
-import { mapInBatches, type LongTask } from '../../long-task';
+import { mapInBatches, type LongTask } from '../../tasks/long-task';
 import { isDateCell } from '../cells/dates';
 import { toHeaderKey } from '../read/headers';
 import {

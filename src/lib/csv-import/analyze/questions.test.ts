@@ -1,4 +1,4 @@
-import { createLongTask } from '../../long-task';
+import { createLongTask } from '../../tasks/long-task';
 import { readImportSource } from '../read/read-import-source';
 import { analyzeSource } from './analyze-source';
 import { describeQuestion, listAskedInputs } from './questions';

@@ -1,8 +1,8 @@
 /** The wording of what the import asks. An ambiguous cell is shown as each answer would read it. */
 import { ENTRY_NAMES, FUEL_KIND_LABELS } from '@/constants/entry-labels';
 
-import { formatDate } from '../../date-format';
-import { formatCount, formatNumber } from '../../number-format';
+import { formatDate } from '../../format/date-format';
+import { formatCount, formatNumber } from '../../format/number-format';
 import { ENTRY_TYPES, FUEL_KINDS } from '../../records/log-entry';
 import { parseDateCell, type DateOrder } from '../cells/dates';
 import { parseNumberCell, type DecimalSeparator } from '../cells/numbers';

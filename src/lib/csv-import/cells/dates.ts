@@ -1,4 +1,4 @@
-import { addDays, type CalendarDate } from '../../calendar-date';
+import { addDays, type CalendarDate } from '../../dates/calendar-date';
 
 export const DATE_ORDERS = ['monthFirst', 'dayFirst', 'yearFirst'] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];

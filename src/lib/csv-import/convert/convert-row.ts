@@ -2,7 +2,7 @@
 import { DEFAULT_CATEGORIES } from '@/constants/categories';
 import { MAX_NAME_LENGTH } from '@/constants/limits';
 
-import type { CalendarDate } from '../../calendar-date';
+import type { CalendarDate } from '../../dates/calendar-date';
 import { roundReading, roundToDecimals, scaleToInteger } from '../../decimal';
 import { calculateFuelCostMinor } from '../../fuel-cost';
 import { toMinorUnits } from '../../money';

@@ -1,5 +1,5 @@
-import { processInBatches, type LongTask } from '../../long-task';
 import type { LogEntryFields } from '../../records/log-entry';
+import { processInBatches, type LongTask } from '../../tasks/long-task';
 import { toVehicleKey, type ImportAnalysis } from '../analyze/analyze-source';
 import { ROW_BATCH_SIZE } from '../limits';
 import type { CsvRow, ImportChoices, RowValues } from '../types';

@@ -1,5 +1,5 @@
 /** Reads the typed values of a mapped row. A cell that cannot be read throws `InvalidRowError`. */
-import type { CalendarDate } from '../../calendar-date';
+import type { CalendarDate } from '../../dates/calendar-date';
 import type { Notation } from '../analyze/detect-notation';
 import { isCurrencyMark, resolveCurrency } from '../cells/currencies';
 import { hasAnyDate, parseDateCell } from '../cells/dates';

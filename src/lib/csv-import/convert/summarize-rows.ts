@@ -1,4 +1,4 @@
-import type { CalendarDate } from '../../calendar-date';
+import type { CalendarDate } from '../../dates/calendar-date';
 import { sumByCurrency, type Money } from '../../money';
 import { ENTRY_TYPES, type EntryType } from '../../records/log-entry';
 import type { ImportedRow } from './convert-rows';

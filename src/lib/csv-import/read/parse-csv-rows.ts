@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
 
-import type { LongTask } from '../../long-task';
+import type { LongTask } from '../../tasks/long-task';
 import { UserFacingError } from '../../user-facing-error';
 import { createRowLimitError, MAX_CSV_ROW_COUNT } from '../limits';
 import type { CsvRow } from '../types';

@@ -1,6 +1,6 @@
 import { previewFile } from '@test/csv-preview';
 
-import { createLongTask, TaskCancelledError } from '../../long-task';
+import { createLongTask, TaskCancelledError } from '../../tasks/long-task';
 import { readImportSource } from './read-import-source';
 
 const buildRows = (rowCount: number) => `Date,Cost\n${'2026-03-04,1\n'.repeat(rowCount)}`;

@@ -1,4 +1,4 @@
-import type { LongTask } from '../../long-task';
+import type { LongTask } from '../../tasks/long-task';
 import { UserFacingError } from '../../user-facing-error';
 import { detectCoachmile } from '../formats/coachmile';
 import { detectDrivvo, repairDrivvoHeader } from '../formats/drivvo';
