@@ -110,7 +110,7 @@ export interface DatePickerProps {
 export interface DeviceLock {
   /** Resolves to true after a successful unlock, and at once on a phone without a screen lock. */
   requestUnlock(promptMessage: string): Promise<boolean>;
-  /** Keeps the window out of the system's snapshots for as long as any `key` protects it. */
+  /** Keeps the window out of the system's snapshots while at least one `key` protects it. */
   setScreenProtected(key: string, isProtected: boolean): Promise<void>;
 }
 

@@ -2,7 +2,8 @@
  * Reads members by seeking from the central directory. fflate's streaming `Unzip` accepts truncated
  * files and cuts a member that contains a zip signature, and `unzipSync` needs the whole file.
  */
-import { Inflate, ZipPassThrough } from 'fflate';
+import { buf as computeCrc32 } from 'crc-32';
+import { Inflate } from 'fflate';
 
 import type { RandomAccessReader } from '@/services/types';
 
@@ -21,14 +22,6 @@ export interface ZipReader {
   readMember(name: string, maxBytes: number): Promise<Uint8Array>;
   /** Like `readMember`, and verifies the CRC-32. For the members that no manifest lists. */
   readCheckedMember(name: string, maxBytes: number): Promise<Uint8Array>;
-}
-
-/** fflate exposes its CRC-32 only as a property of a zip member. */
-function computeCrc32(bytes: Uint8Array): number {
-  const member = new ZipPassThrough('');
-  member.ondata = () => undefined;
-  member.push(bytes, true);
-  return member.crc >>> 0;
 }
 
 async function inflateMember(file: RandomAccessReader, entry: ZipEntry, dataOffset: number) {
@@ -84,7 +77,7 @@ export async function openZipReader(file: RandomAccessReader): Promise<ZipReader
   async function readCheckedMember(name: string, maxBytes: number) {
     const bytes = await readMember(name, maxBytes);
     assertReadable(
-      computeCrc32(bytes) === entries.get(name)?.crc32,
+      computeCrc32(bytes) >>> 0 === entries.get(name)?.crc32,
       `Member name=${name} does not match its CRC-32`,
     );
     return bytes;

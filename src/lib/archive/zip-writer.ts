@@ -1,10 +1,11 @@
-import { Zip, ZipDeflate, ZipPassThrough } from 'fflate';
+import { buf as computeCrc32 } from 'crc-32';
+import { Zip, ZipDeflate, type ZipInputFile } from 'fflate';
 
 import type { SequentialWriter } from '@/services/types';
 
 import type { LongTask } from '../tasks/long-task';
 
-/** fflate computes CRC-32 in JavaScript, so a member is pushed in chunks with a yield between them. */
+/** CRC-32 runs in JavaScript, so a member is pushed in chunks with a yield between them. */
 const CHUNK_BYTES = 128 * 1024;
 
 interface ZipMemberInput {
@@ -12,6 +13,23 @@ interface ZipMemberInput {
   bytes: Uint8Array;
   /** Deflate is about nine times slower than storing, and gains nothing on photos or ciphertext. */
   isCompressed: boolean;
+}
+
+/** Like fflate's `ZipPassThrough`, whose bytewise CRC-32 would take most of a backup's time. */
+class StoredMember implements ZipInputFile {
+  readonly compression = 0;
+  size = 0;
+  crc = 0;
+  mtime?: Date;
+  ondata?: ZipInputFile['ondata'];
+
+  constructor(readonly filename: string) {}
+
+  push(chunk: Uint8Array, isFinal: boolean) {
+    this.size += chunk.length;
+    this.crc = computeCrc32(chunk, this.crc);
+    this.ondata?.(null, chunk as Uint8Array<ArrayBuffer>, isFinal);
+  }
 }
 
 /** Streams a zip file to `output`, one member at a time. The caller closes `output`. */
@@ -27,7 +45,7 @@ export function createZipWriter(output: SequentialWriter, modifiedAt: Date) {
   }
 
   async function addMember({ name, bytes, isCompressed }: ZipMemberInput, task: LongTask) {
-    const member = isCompressed ? new ZipDeflate(name, { level: 1 }) : new ZipPassThrough(name);
+    const member = isCompressed ? new ZipDeflate(name, { level: 1 }) : new StoredMember(name);
     member.mtime = modifiedAt;
     zip.add(member);
     let offset = 0;
