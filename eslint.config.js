@@ -88,6 +88,8 @@ module.exports = defineConfig([
           groups: ['builtin', 'external', 'internal', 'parent', 'sibling'],
         },
       ],
+      // dev/public/vendor/ is filled when the preview starts.
+      'import/no-unresolved': ['error', { ignore: ['^\\./vendor/'] }],
       // These rules parse every imported package, and tsc reports the same errors.
       'import/namespace': 'off',
       'import/default': 'off',
